@@ -1,0 +1,47 @@
+const { compilerOptions } = require('./tsconfig.json');
+
+const moduleNameMapper = Object.fromEntries(
+  Object.entries(compilerOptions.paths).map(([alias, [target]]) => [
+    `^${alias.replace('*', '(.*)')}$`,
+    target.replace('.', '<rootDir>').replace('*', '$1'),
+  ]),
+);
+
+// These packages ship untranspiled sources or ES modules only.
+const transformedPackages = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  '@maplibre',
+  '@exodus',
+  '@garmin',
+  '@nodable',
+  '@shopify/flash-list',
+  'entities',
+  'fast-xml-builder',
+  'flatbush',
+  'flatqueue',
+  'p-map',
+  'xml-naming',
+];
+
+const sharedProjectConfig = {
+  moduleNameMapper,
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFiles: ['./tests/support/setupNativeModules.ts'],
+  transformIgnorePatterns: [
+    '/node_modules/@react-native/babel-preset/',
+    `/node_modules/(?!(${transformedPackages.join('|')}))`,
+  ],
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...sharedProjectConfig,
+      preset: 'jest-expo/ios',
+      testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    },
+  ],
+};
