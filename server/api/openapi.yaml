@@ -102,10 +102,24 @@ components:
     Category:
       type: string
       enum:
-        [water, grocery, food, toilet, fuel, bikeShop, campsite, hut, hotel, viewpoint, castle, museum]
+        [
+          water,
+          grocery,
+          food,
+          toilet,
+          fuel,
+          bikeShop,
+          campsite,
+          hut,
+          hotel,
+          viewpoint,
+          castle,
+          museum,
+        ]
     RouteRequest:
       type: object
       required: [profile, points]
+      additionalProperties: false
       properties:
         profile: { $ref: '#/components/schemas/Profile' }
         points:
@@ -132,6 +146,7 @@ components:
     PlacesRequest:
       type: object
       required: [center, radiusM, categories]
+      additionalProperties: false
       properties:
         center: { $ref: '#/components/schemas/LatLon' }
         radiusM: { type: number, format: double, minimum: 0, exclusiveMinimum: true, maximum: 6000 }

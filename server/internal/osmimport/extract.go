@@ -3,6 +3,8 @@ package osmimport
 
 import (
 	"context"
+	"crypto/sha256"
+	"encoding/hex"
 	"errors"
 	"fmt"
 	"io"
@@ -51,13 +53,26 @@ func Open(ctx context.Context, path string, startProgress ProgressFunc) (Extract
 	}
 }
 
+// ComputeSHA256 returns the hexadecimal SHA-256 of the file at path.
+func ComputeSHA256(ctx context.Context, path string, startProgress ProgressFunc) (string, error) {
+	hash := sha256.New()
+	err := extractFile{path: path, startProgress: startProgress}.runPass(ctx, "Hashing file", func(reader io.Reader) error {
+		_, err := io.Copy(hash, reader)
+		return err
+	})
+	if err != nil {
+		return "", err
+	}
+	return hex.EncodeToString(hash.Sum(nil)), nil
+}
+
 type extractFile struct {
 	path          string
 	startProgress ProgressFunc
 }
 
 // runPass calls decode with a reader over the whole file.
-func (f extractFile) runPass(description string, decode func(io.Reader) error) error {
+func (f extractFile) runPass(ctx context.Context, description string, decode func(io.Reader) error) error {
 	file, err := os.Open(f.path)
 	if err != nil {
 		return fmt.Errorf("osmimport: %w", err)
@@ -67,8 +82,23 @@ func (f extractFile) runPass(description string, decode func(io.Reader) error) e
 	if err != nil {
 		return fmt.Errorf("osmimport: %w", err)
 	}
-	if err := decode(io.TeeReader(file, f.startProgress(description, info.Size()))); err != nil {
+	reader := io.TeeReader(cancellableReader{ctx: ctx, reader: file}, f.startProgress(description, info.Size()))
+	if err := decode(reader); err != nil {
 		return fmt.Errorf("osmimport: decode %s: %w", f.path, err)
 	}
 	return nil
+}
+
+// cancellableReader fails once ctx is done. osmpbf.Scanner.Close otherwise reads to the end of the
+// file, which takes minutes for a continent.
+type cancellableReader struct {
+	ctx    context.Context
+	reader io.Reader
+}
+
+func (r cancellableReader) Read(buffer []byte) (int, error) {
+	if err := r.ctx.Err(); err != nil {
+		return 0, err
+	}
+	return r.reader.Read(buffer)
 }

@@ -35,8 +35,8 @@ func (e pbfExtract) ScanRelations(ctx context.Context, filter func(*osm.Relation
 func scanPBF[T osm.Object](
 	ctx context.Context, file extractFile, description string, visit func(T), enableType func(*osmpbf.Scanner),
 ) error {
-	return file.runPass(description, func(reader io.Reader) error {
-		scanner := osmpbf.New(ctx, cancellableReader{ctx: ctx, reader: reader}, runtime.GOMAXPROCS(0))
+	return file.runPass(ctx, description, func(reader io.Reader) error {
+		scanner := osmpbf.New(ctx, reader, runtime.GOMAXPROCS(0))
 		defer scanner.Close()
 		scanner.SkipNodes, scanner.SkipWays, scanner.SkipRelations = true, true, true
 		enableType(scanner)
@@ -48,18 +48,4 @@ func scanPBF[T osm.Object](
 		}
 		return scanner.Err()
 	})
-}
-
-// cancellableReader fails once ctx is done. osmpbf.Scanner.Close otherwise reads to the end of the
-// file, which takes minutes for a continent.
-type cancellableReader struct {
-	ctx    context.Context
-	reader io.Reader
-}
-
-func (r cancellableReader) Read(buffer []byte) (int, error) {
-	if err := r.ctx.Err(); err != nil {
-		return 0, err
-	}
-	return r.reader.Read(buffer)
 }

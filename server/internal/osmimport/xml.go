@@ -11,7 +11,7 @@ import (
 
 func loadXML(ctx context.Context, file extractFile, decode func(context.Context, io.Reader, *osm.OSM) error) (Extract, error) {
 	var objects osm.OSM
-	err := file.runPass("Reading XML", func(reader io.Reader) error { return decode(ctx, reader, &objects) })
+	err := file.runPass(ctx, "Reading XML", func(reader io.Reader) error { return decode(ctx, reader, &objects) })
 	if err != nil {
 		return nil, err
 	}
