@@ -1,0 +1,7 @@
+export * from './bounds';
+export * from './lineChange';
+export * from './measuredPolyline';
+export * from './points';
+export * from './projection';
+export * from './simplify';
+export * from './sphere';
