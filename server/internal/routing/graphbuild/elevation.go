@@ -9,9 +9,9 @@ import (
 	"wayside/server/internal/routing/polyline"
 )
 
-// elevationSampleIntervalM is the shortest distance over which a change of elevation costs weight.
-// It exceeds the 90 m of an SRTM3 cell, whose noise would otherwise count as ascent.
-const elevationSampleIntervalM = 250
+// hysteresisDm is the smallest change of elevation within an edge that counts. It keeps the noise of
+// SRTM, which is largest on roads in steep valleys, from counting as ascent.
+const hysteresisDm = 200
 
 func isKnownElevation(elevationM float32) bool {
 	return !math.IsNaN(float64(elevationM))
@@ -29,17 +29,15 @@ func countKnownElevations(elevationsM []float32) int {
 
 // measureElevationChangeM returns the sum of ascent and descent along points.
 func measureElevationChangeM(points []polyline.Point) float64 {
-	changeM, distanceFromSampleM, sample := 0.0, 0.0, points[0]
-	for index := 1; index < len(points); index++ {
-		point := points[index]
-		if sample.ElevationDm == polyline.NoElevation || point.ElevationDm == polyline.NoElevation {
-			sample = point
+	changeM, referenceDm := 0.0, points[0].ElevationDm
+	for index, point := range points {
+		if referenceDm == polyline.NoElevation || point.ElevationDm == polyline.NoElevation {
+			referenceDm = point.ElevationDm
 			continue
 		}
-		distanceFromSampleM += polyline.MeasureLengthM(points[index-1 : index+1])
-		if distanceFromSampleM >= elevationSampleIntervalM || index == len(points)-1 {
-			changeM += math.Abs(float64(point.ElevationDm-sample.ElevationDm)) / 10
-			distanceFromSampleM, sample = 0, point
+		if differenceDm := math.Abs(float64(point.ElevationDm - referenceDm)); differenceDm >= hysteresisDm || index == len(points)-1 {
+			changeM += differenceDm / 10
+			referenceDm = point.ElevationDm
 		}
 	}
 	return changeM

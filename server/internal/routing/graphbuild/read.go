@@ -3,6 +3,7 @@ package graphbuild
 import (
 	"context"
 	"slices"
+	"sync/atomic"
 
 	"github.com/paulmach/osm"
 
@@ -111,29 +112,41 @@ func evaluateWay(tags osm.Tags, membership routeMembership) wayAttributes {
 	return attributes
 }
 
+// readNodes reads the nodes in nodeIndex, and the bounds of all nodes of the extract.
 func readNodes(ctx context.Context, extract osmimport.Extract, nodeIndex *osmimport.NodeIndex) (*extractData, error) {
-	data := &extractData{
-		coordinates: make([]geo.CoordinateE7, nodeIndex.Len()),
-		barriers:    map[uint32]barrierCostsM{},
-		bounds:      geo.EmptyBounds(),
+	data := &extractData{coordinates: make([]geo.CoordinateE7, nodeIndex.Len()), barriers: map[uint32]barrierCostsM{}}
+	// bounds is atomic because the filter runs concurrently with the visitor.
+	var bounds atomic.Pointer[geo.Bounds]
+	bounds.Store(new(geo.EmptyBounds()))
+	extendsBounds := func(node *osm.Node) bool {
+		return !bounds.Load().Contains(geo.Coordinate{Lat: node.Lat, Lon: node.Lon})
 	}
-	err := extract.ScanNodes(ctx, nodeIndex.ContainsNode, func(node *osm.Node) {
-		nodeIndex.RecordNode(node)
-		data.resolvedNodeCount++
-		data.bounds = data.bounds.Extend(geo.Coordinate{Lat: node.Lat, Lon: node.Lon})
-		var costsM barrierCostsM
-		for profileIndex, rules := range profileRules {
-			costsM[profileIndex] = rules.EvaluateNode(node.Tags)
+	filter := func(node *osm.Node) bool { return extendsBounds(node) || nodeIndex.ContainsNode(node) }
+
+	err := extract.ScanNodes(ctx, filter, func(node *osm.Node) {
+		if extendsBounds(node) {
+			bounds.Store(new(bounds.Load().Extend(geo.Coordinate{Lat: node.Lat, Lon: node.Lon})))
 		}
-		if costsM != (barrierCostsM{}) {
-			index, _ := nodeIndex.FindIndex(node.ID)
-			data.barriers[uint32(index)] = costsM
+		if index, isIndexed := nodeIndex.FindIndex(node.ID); isIndexed {
+			nodeIndex.RecordNode(node)
+			data.coordinates[index], _ = nodeIndex.CoordinateAt(index)
+			data.resolvedNodeCount++
+			data.recordBarrier(uint32(index), node.Tags)
 		}
 	})
-	for index := range data.coordinates {
-		data.coordinates[index], _ = nodeIndex.CoordinateAt(index)
-	}
+	data.bounds = *bounds.Load()
 	return data, err
+}
+
+// recordBarrier records node if passing it has a cost for any profile.
+func (d *extractData) recordBarrier(node uint32, tags osm.Tags) {
+	var costsM barrierCostsM
+	for profileIndex, rules := range profileRules {
+		costsM[profileIndex] = rules.EvaluateNode(tags)
+	}
+	if costsM != (barrierCostsM{}) {
+		d.barriers[node] = costsM
+	}
 }
 
 // addResolvedRuns splits scanned at the nodes that a clipped extract omits.

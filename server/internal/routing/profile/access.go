@@ -7,7 +7,8 @@ import (
 	"github.com/paulmach/osm"
 )
 
-// accessFactors lists the access values. Any other value defers to the next less specific key.
+// accessFactors gives the smallest base factor of a way with each access value. Any other value
+// defers to the next less specific key.
 var accessFactors = valueTable{
 	"yes":          1,
 	"designated":   1,

@@ -63,7 +63,7 @@ func (r *Rules) EvaluateWay(tags osm.Tags, isRouteMember bool) WayFactors {
 		return factors
 	}
 
-	factor *= r.findAccessFactor(tags) * r.conditionFactors.findLargest(tags, 1)
+	factor = max(factor, r.findAccessFactor(tags)) * r.conditionFactors.findLargest(tags, 1)
 	if isRouteMember || slices.ContainsFunc(r.networkKeys, func(key string) bool { return tags.Find(key) == "yes" }) {
 		factor *= r.signedRouteFactor
 	}
