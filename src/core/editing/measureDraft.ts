@@ -1,0 +1,75 @@
+import {
+  getPointAtDistance,
+  measureClimb,
+  measureDistanceM,
+  projectOntoSpan,
+} from '@core/geometry';
+import type { Coordinate, MeasuredPoint } from '@core/models';
+
+import type { Draft, ResolvedDraft } from './draft';
+import type { LegPosition } from './draftChanges';
+import { getPointAlongSlices, isResolved, type MeasuredSlice, measureSlices } from './leg';
+
+const ELEVATION_SAMPLE_COUNT = 120;
+
+export interface DraftSummary {
+  lengthM: number;
+  /** Null when no leg has an elevation. */
+  ascentM: number | null;
+  /** Evenly spaced points for the elevation profile. */
+  samples: MeasuredPoint[];
+}
+
+/** A point of a draft's line, with its position in its leg. */
+export type LegPoint = Coordinate & LegPosition;
+
+/** Sums the measurements that each leg already has. Returns null for a draft without a leg. */
+export function summarizeDraft(draft: ResolvedDraft): DraftSummary | null {
+  if (draft.legs.length === 0) return null;
+  const measured = measureSlices(draft.legs.flatMap((leg) => leg.slices));
+
+  let ascentM: number | null = null;
+  for (const { slice, interval } of measured.measuredSlices) {
+    const { polyline } = slice.source;
+    if (polyline.elevation) ascentM = (ascentM ?? 0) + measureClimb(polyline, interval).ascentM;
+  }
+
+  const samples = Array.from({ length: ELEVATION_SAMPLE_COUNT }, (_, index) => {
+    const distAlongM = measured.lengthM * (index / (ELEVATION_SAMPLE_COUNT - 1));
+    return { ...getPointAlongSlices(measured, distAlongM), distAlongM };
+  });
+  return { lengthM: measured.lengthM, ascentM, samples };
+}
+
+export function getLegMidpoints(draft: Draft): LegPoint[] {
+  return draft.legs.flatMap((leg, legIndex) => {
+    if (!isResolved(leg)) return [];
+    const measured = measureSlices(leg.slices);
+    const distAlongM = measured.lengthM / 2;
+    const { lat, lon } = getPointAlongSlices(measured, distAlongM);
+    return distAlongM > 0 ? [{ lat, lon, legIndex, distAlongM }] : [];
+  });
+}
+
+/** Projects `coordinate` onto the resolved legs. Returns null when there is none. */
+export function findNearestLegPoint(draft: Draft, coordinate: Coordinate): LegPoint | null {
+  const candidates = draft.legs.flatMap((leg, legIndex) => {
+    if (!isResolved(leg)) return [];
+    return measureSlices(leg.slices).measuredSlices.map((measuredSlice) => {
+      const point = { ...projectOntoSlice(measuredSlice, coordinate), legIndex };
+      return { point, distanceM: measureDistanceM(point, coordinate) };
+    });
+  });
+  candidates.sort((first, second) => first.distanceM - second.distanceM);
+  return candidates[0]?.point ?? null;
+}
+
+function projectOntoSlice({ slice, interval, offsetM }: MeasuredSlice, coordinate: Coordinate) {
+  const projection = projectOntoSpan(slice.source, coordinate, {
+    startIndex: Math.floor(slice.startPosition),
+    endIndex: Math.ceil(slice.endPosition),
+  });
+  const sourceDistanceM = Math.min(Math.max(projection.distAlongM, interval.startM), interval.endM);
+  const { lat, lon } = getPointAtDistance(slice.source.polyline, sourceDistanceM);
+  return { lat, lon, distAlongM: offsetM + (sourceDistanceM - interval.startM) };
+}
