@@ -19,9 +19,9 @@ const transformedPackages = [
   '@shopify/flash-list',
   'entities',
   'fast-xml-builder',
-  'flatbush',
-  'flatqueue',
+  'osm-pbf-parser-node',
   'p-map',
+  'pbf',
   'xml-naming',
 ];
 
