@@ -1,0 +1,91 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { playHaptic } from '../haptics';
+import { useTheme } from '../theme';
+import { FLOATING_SHADOW, radii, sizes, spacing } from '../tokens';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value> {
+  /** The accessibility label of the group. */
+  label: string;
+  options: readonly { value: Value; label: string; icon?: IconName }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  disabled?: boolean;
+  /** For use over the map: a shadow, and segments as wide as their labels. */
+  floating?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A group of radios that fills its parent's width. */
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  disabled = false,
+  floating = false,
+  style,
+}: SegmentedControlProps<Value>) {
+  const { colors } = useTheme();
+  const backgroundColor = floating ? colors.surface : colors.surfaceVariant;
+
+  function selectValue(nextValue: Value) {
+    if (nextValue === value) return;
+    playHaptic('selection');
+    onChange(nextValue);
+  }
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { backgroundColor }, floating && styles.floatingTrack, style]}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const color = isSelected ? 'onPrimary' : 'textSecondary';
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-label={option.label}
+            aria-checked={isSelected}
+            disabled={disabled}
+            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
+            onPress={() => selectValue(option.value)}
+            style={[
+              styles.segment,
+              floating && styles.floatingSegment,
+              { backgroundColor: isSelected ? colors.primary : backgroundColor },
+            ]}
+          >
+            {option.icon && <Icon name={option.icon} size={20} color={color} />}
+            <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', padding: spacing.xs, borderRadius: radii.full },
+  floatingTrack: { alignSelf: 'center', boxShadow: FLOATING_SHADOW },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    minHeight: sizes.touchTarget - 2 * spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.full,
+  },
+  floatingSegment: { paddingHorizontal: 20 },
+});

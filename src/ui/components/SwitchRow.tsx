@@ -1,0 +1,20 @@
+import { Switch } from 'react-native-paper';
+
+import { ListRow } from './ListRow';
+
+interface SwitchRowProps {
+  label: string;
+  helper?: string;
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ label, helper, value, onChange }: SwitchRowProps) {
+  return (
+    <ListRow
+      title={label}
+      subtitle={helper}
+      trailing={<Switch aria-label={label} value={value} onValueChange={onChange} />}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { MeasuredPoint } from '@core/models';
+
+import { getRange, type Range } from './scales';
+import type { Point } from './svgPath';
+
+export const STOP_BADGE_SIZE = 20;
+
+// A smaller range would draw elevation noise on a flat route as hills.
+const MIN_ELEVATION_RANGE_M = 60;
+const BASELINE_MARGIN_RATIO = 0.18;
+
+/** Returns the elevations at the bottom and at the top of the chart, or null without elevation. */
+export function getElevationDomain(samples: readonly MeasuredPoint[]): Range | null {
+  const elevations = samples.flatMap(({ ele }) => ele ?? []);
+  if (elevations.length === 0) return null;
+  const { min, max } = getRange(elevations);
+  const rangeM = Math.max(max - min, MIN_ELEVATION_RANGE_M);
+  return { min: min - rangeM * BASELINE_MARGIN_RATIO, max: min + rangeM };
+}
+
+/** Returns y at `x` on the line through `points`, which ascend by x. */
+function interpolateY(points: readonly Point[], x: number): number {
+  const nextIndex = points.findIndex((point) => point.x >= x);
+  const next = points.at(nextIndex);
+  const previous = points[nextIndex - 1];
+  if (!next || !previous) return next?.y ?? 0;
+  return previous.y + ((next.y - previous.y) * (x - previous.x)) / (next.x - previous.x);
+}
+
+export interface StopMarker extends Point {
+  number: number;
+  /** False when the badge would overlap the previous one. */
+  hasBadge: boolean;
+}
+
+/** Positions a marker on `linePoints` at each of the ascending `xPositions`. */
+export function layOutStopMarkers(
+  xPositions: readonly number[],
+  linePoints: readonly Point[],
+): StopMarker[] {
+  let lastBadgeX = -Infinity;
+  return xPositions.map((x, index) => {
+    const hasBadge = x - lastBadgeX > STOP_BADGE_SIZE;
+    if (hasBadge) lastBadgeX = x;
+    return { x, y: interpolateY(linePoints, x), number: index + 1, hasBadge };
+  });
+}
