@@ -56,17 +56,14 @@ export function remapDistance(span: MeasuredRetainedSpan, oldDistanceM: number):
   return newInterval.startM + (oldDistanceM - oldInterval.startM);
 }
 
-/** Returns the indexes of `span` in the new line, or null unless all of it is retained. */
-export function remapSpan(retainedSpans: readonly MeasuredRetainedSpan[], span: Span): Span | null {
-  const retainedSpan = retainedSpans.find(
-    ({ startIndex, endIndex }) => startIndex <= span.startIndex && span.endIndex <= endIndex,
-  );
-  if (!retainedSpan) return null;
-  const offset = getIndexOffset(retainedSpan);
-  return { startIndex: span.startIndex + offset, endIndex: span.endIndex + offset };
+export function findRetainedSpan(
+  retainedSpans: readonly MeasuredRetainedSpan[],
+  oldIndex: number,
+): MeasuredRetainedSpan | undefined {
+  return retainedSpans.find((span) => span.startIndex <= oldIndex && oldIndex <= span.endIndex);
 }
 
-function getIndexOffset(span: RetainedSpan): number {
+export function getIndexOffset(span: RetainedSpan): number {
   return span.newStartIndex - span.startIndex;
 }
 

@@ -1,6 +1,9 @@
 import { type MeasuredRetainedSpan, remapDistance } from '@core/geometry';
 import type { Category, DistanceInterval, SearchCoverage, StopCategory } from '@core/models';
 
+// Exceeds the rounding error that a distance collects over many changes of the line.
+const ROUNDING_TOLERANCE_M = 0.001;
+
 /** Returns where `category` was searched with a width of at least `corridorM`, in route order. */
 export function getSearchedIntervals(
   coverage: readonly SearchCoverage[],
@@ -26,19 +29,33 @@ export function remapCoverage(
   coverage: readonly SearchCoverage[],
   retainedSpans: readonly MeasuredRetainedSpan[],
 ): SearchCoverage[] {
-  const remappedCoverage: SearchCoverage[] = [];
-  for (const entry of coverage) {
-    for (const span of retainedSpans) {
-      const oldStartM = Math.max(entry.startM, span.oldInterval.startM);
-      const oldEndM = Math.min(entry.endM, span.oldInterval.endM);
-      if (oldEndM <= oldStartM) continue;
+  return coverage.flatMap((entry) =>
+    retainedSpans.flatMap((span) => {
+      const startM = Math.max(entry.startM, span.oldInterval.startM);
+      const endM = Math.min(entry.endM, span.oldInterval.endM);
+      if (endM - startM < ROUNDING_TOLERANCE_M) return [];
+      return { ...entry, startM: remapDistance(span, startM), endM: remapDistance(span, endM) };
+    }),
+  );
+}
 
-      const startM = remapDistance(span, oldStartM);
-      const endM = remapDistance(span, oldEndM);
-      const previous = remappedCoverage.at(-1);
-      if (previous?.category === entry.category && startM <= previous.endM) previous.endM = endM;
-      else remappedCoverage.push({ ...entry, startM, endM });
+/** Marks `interval` as searched for each category whose coverage reaches it from both sides. */
+export function joinCoverage(
+  coverage: readonly SearchCoverage[],
+  interval: DistanceInterval,
+): SearchCoverage[] {
+  const joinedCoverage: SearchCoverage[] = [];
+  for (const entry of coverage) {
+    const previous = joinedCoverage.at(-1);
+    if (
+      previous?.category === entry.category &&
+      previous.endM >= interval.startM - ROUNDING_TOLERANCE_M &&
+      entry.startM <= interval.endM + ROUNDING_TOLERANCE_M
+    ) {
+      previous.endM = entry.endM;
+    } else {
+      joinedCoverage.push({ ...entry });
     }
   }
-  return remappedCoverage;
+  return joinedCoverage;
 }
