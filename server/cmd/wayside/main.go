@@ -31,6 +31,7 @@ func newRootCommand() *cobra.Command {
 Environment:
   DATABASE_DSN           user:password@tcp(host:3306)/database (required)
   LISTEN_ADDRESS         host:port (default ":8080")
+  LOG_LEVEL              info, warn or error (default info, one line per request)
   RATE_LIMIT_PER_SECOND  requests per client address; 0 disables the limit (default 200)
   TLS_CERT_FILE          PEM certificate chain; enables HTTPS together with TLS_KEY_FILE
   TLS_KEY_FILE           PEM private key

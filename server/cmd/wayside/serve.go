@@ -36,7 +36,7 @@ func newServeCommand() *cobra.Command {
 }
 
 func serveAPI(ctx context.Context, settings config.Config, store *storage.Store) error {
-	logger := slog.New(slog.NewJSONHandler(os.Stderr, nil))
+	logger := slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel}))
 	tlsConfig, err := loadTLSConfig(settings)
 	if err != nil {
 		return err

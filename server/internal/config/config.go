@@ -4,6 +4,7 @@ package config
 import (
 	"errors"
 	"fmt"
+	"log/slog"
 	"net/netip"
 	"strings"
 
@@ -14,6 +15,7 @@ import (
 type Config struct {
 	DatabaseDSN        string     `env:"DATABASE_DSN,notEmpty"`
 	ListenAddress      string     `env:"LISTEN_ADDRESS" envDefault:":8080"`
+	LogLevel           slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	RateLimitPerSecond uint       `env:"RATE_LIMIT_PER_SECOND" envDefault:"200"`
 	TLSCertFile        string     `env:"TLS_CERT_FILE"`
 	TLSKeyFile         string     `env:"TLS_KEY_FILE"`

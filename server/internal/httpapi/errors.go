@@ -91,7 +91,7 @@ func describeInvalidRequest(httpError *echo.HTTPError) string {
 	message := strings.Join(schemaError.JSONPointer(), ".") + ": " + schemaError.Reason
 	switch value := schemaError.Value.(type) {
 	case []any:
-		return fmt.Sprintf("%s, got %d items", message, len(value))
+		return fmt.Sprintf("%s, got %d", message, len(value))
 	case float64, string:
 		return fmt.Sprintf("%s, got %#v", message, value)
 	default:
