@@ -37,6 +37,7 @@ const sharedProjectConfig = {
 
 module.exports = {
   testTimeout: 120_000,
+  reporters: ['default', './tests/support/skippedTestReporter.js'],
   projects: [
     {
       ...sharedProjectConfig,

@@ -18,7 +18,7 @@ export default defineConfig<AppOptions>({
   expect: { timeout: 30_000 },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  reporter: 'list',
+  reporter: [['list'], ['./tests/support/skippedTestReporter.js']],
   use: {
     baseURL: previewUrl ?? `http://127.0.0.1:${TEST_PORT}`,
     viewport: { width: 390, height: 844 },
