@@ -18,6 +18,9 @@ const (
 	// vertexToleranceM is the distance within which a snapped point moves onto a vertex. A rounded
 	// junction coordinate could otherwise land just inside a one-way edge and force a loop.
 	vertexToleranceM = 0.5
+	// roundingToleranceM exceeds the error of rounding to 1e-7 degrees. A point this close to an edge
+	// stays where it is, so the end of a route snaps to itself.
+	roundingToleranceM = 0.01
 )
 
 // Values of profileLayer.snapClasses.
@@ -43,6 +46,9 @@ func (g *Graph) snapCoordinate(layer *profileLayer, coordinate geo.Coordinate) (
 	for _, snapClass := range [...]uint8{snapPreferred, snapFallback} {
 		hasSnapClass := func(edge uint32) bool { return layer.snapClasses[edge] == snapClass }
 		if projection, found := g.polylines.FindNearest(coordinate, SnapRadiusM, hasSnapClass); found {
+			if projection.DistanceM < roundingToleranceM {
+				projection.Point.CoordinateE7 = coordinate.ToE7()
+			}
 			return newSnappedPoint(projection, g.polylines.AppendPoints(nil, projection.PolylineID)), nil
 		}
 	}

@@ -3,6 +3,7 @@ package graphbuild_test
 import (
 	"math"
 	"regexp"
+	"slices"
 	"testing"
 
 	"github.com/paulmach/osm"
@@ -13,7 +14,6 @@ import (
 	"wayside/server/internal/geo"
 	"wayside/server/internal/osmimport"
 	"wayside/server/internal/routing"
-	"wayside/server/internal/routing/graphbuild"
 )
 
 const (
@@ -27,7 +27,7 @@ type referencePair struct {
 	ID        string
 	Extract   string
 	Profile   routing.Profile
-	Points    [][2]float64
+	Points    [2][2]float64
 	DistanceM map[string]*float64
 }
 
@@ -40,10 +40,9 @@ type referenceResult struct {
 
 func TestReferenceRoutes(t *testing.T) {
 	t.Parallel()
-	pairs := fixtures.ReadJSON[struct{ Routes []referencePair }](t, fixtures.ResolvePath(t, "osm/reference-routes.json")).Routes
 	var results []referenceResult
 	for _, extractName := range []string{andorra, northBayreuth, utrecht} {
-		results = append(results, routeReferencePairs(t, extractName, pairs)...)
+		results = append(results, routeReferencePairs(t, extractName)...)
 	}
 	require.Len(t, results, 360)
 
@@ -110,25 +109,32 @@ func (p referencePair) findPeerRangeM() (shortestM, longestM float64) {
 	return shortestM, longestM
 }
 
-func routeReferencePairs(t *testing.T, extractName string, pairs []referencePair) []referenceResult {
+func (p referencePair) listCoordinates() []geo.Coordinate {
+	return []geo.Coordinate{{Lat: p.Points[0][0], Lon: p.Points[0][1]}, {Lat: p.Points[1][0], Lon: p.Points[1][1]}}
+}
+
+func readReferencePairs(tb testing.TB, extractName string) []referencePair {
+	tb.Helper()
+	pairs := fixtures.ReadJSON[struct{ Routes []referencePair }](tb, fixtures.ResolvePath(tb, "osm/reference-routes.json")).Routes
+	return slices.DeleteFunc(pairs, func(pair referencePair) bool { return pair.Extract != extractName })
+}
+
+func importExtract(tb testing.TB, extractName string) (osmimport.Extract, *routing.Graph) {
+	tb.Helper()
+	extract, err := osmimport.Open(tb.Context(), fixtures.ResolvePath(tb, "osm/"+extractName), osmimport.DiscardProgress)
+	require.NoError(tb, err)
+	return extract, buildGraph(tb, extract, fixtures.ResolvePath(tb, "osm/elevation"))
+}
+
+func routeReferencePairs(t *testing.T, extractName string) []referenceResult {
 	t.Helper()
-	extract, err := osmimport.Open(t.Context(), fixtures.ResolvePath(t, "osm/"+extractName), osmimport.DiscardProgress)
-	require.NoError(t, err)
-	graph, _, err := graphbuild.BuildGraph(t.Context(), extract, graphbuild.Options{ElevationDirectory: fixtures.ResolvePath(t, "osm/elevation")})
-	require.NoError(t, err)
+	extract, graph := importExtract(t, extractName)
 	mainRoadSegments := readMainRoadSegments(t, extract)
 
 	var results []referenceResult
-	for _, pair := range pairs {
-		if pair.Extract != extractName {
-			continue
-		}
-		var points []geo.Coordinate
-		for _, point := range pair.Points {
-			points = append(points, geo.Coordinate{Lat: point[0], Lon: point[1]})
-		}
+	for _, pair := range readReferencePairs(t, extractName) {
 		result := referenceResult{referencePair: pair}
-		result.route, result.err = graph.FindRoute(t.Context(), pair.Profile, points)
+		result.route, result.err = graph.FindRoute(t.Context(), pair.Profile, pair.listCoordinates())
 		for index := 1; index < len(result.route.Line); index++ {
 			start, end := result.route.Line[index-1].Coordinate, result.route.Line[index].Coordinate
 			if mainRoadSegments[segment{start.ToE7(), end.ToE7()}] {

@@ -1,6 +1,7 @@
 package graphbuild_test
 
 import (
+	"math/rand/v2"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -129,6 +130,22 @@ func TestLegsRequestedSeparatelyMeetExactly(t *testing.T) {
 	firstLeg, secondLeg := imported.requireRoute(hike, "A1").Line, imported.requireRoute(hike, "1B").Line
 
 	assert.Equal(t, firstLeg[len(firstLeg)-1], secondLeg[0])
+}
+
+func TestEndOfARouteSnapsToItself(t *testing.T) {
+	t.Parallel()
+	graph := buildGraph(t, latticeExtract{columnCount: 21, rowCount: 21}, "")
+	random := rand.New(rand.NewPCG(1, 0))
+	snapCoordinate := func(coordinate geo.Coordinate) geo.Coordinate {
+		route, err := graph.FindRoute(t.Context(), hike, []geo.Coordinate{coordinate, coordinate})
+		require.NoError(t, err)
+		return route.Line[0].Coordinate
+	}
+	for range 2000 {
+		expected := snapCoordinate(convertLatticePosition(20*random.Float64(), 20*random.Float64()))
+
+		require.Equal(t, expected, snapCoordinate(expected))
+	}
 }
 
 func TestClosedGateIsReachedFromBothSides(t *testing.T) {
