@@ -1,1 +1,25 @@
-export const routeMapStrings = {} as const;
+export const routeMapStrings = {
+  tabs: { map: 'Map', places: 'Places' },
+  edit: 'Edit route',
+  export: 'Export',
+  missing: {
+    title: 'This route is gone',
+    message: 'It was deleted, or it was saved on another phone.',
+  },
+  failed: {
+    title: "Couldn't open this route",
+    message: 'Nothing has been deleted. Try again in a moment.',
+  },
+  attribution: '© OpenStreetMap',
+  reloadBasemap: "Map didn't load. Retry",
+  fitRoute: 'Show whole route',
+  myLocation: 'My location',
+  location: {
+    denied: "To see where you are, allow location for Wayside in your phone's settings.",
+    unavailable: "Couldn't find your location. Check that location is switched on.",
+  },
+  placeCount_one: '{{count}} place',
+  placeCount_other: '{{count, number}} places',
+  markerLimit: 'Showing the nearest {{shown, number}} of {{total, number}}',
+  panel: { expand: 'Expand panel', collapse: 'Collapse panel' },
+} as const;

@@ -1,0 +1,159 @@
+import {
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useLayoutEffect,
+  useState,
+} from 'react';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import {
+  convertToCoordinate,
+  convertToScreenPoint,
+  type Padding,
+  type ScreenPoint,
+  type Size,
+} from '@core/map/camera';
+import type { Bounds, Coordinate } from '@core/models';
+import { useTheme } from '@ui/theme';
+import { BASEMAP_COLORS } from '@ui/tokens';
+
+import { CameraStoreContext, createCameraStore } from './cameraStore';
+import { MapControls } from './MapControls';
+import { MapFooter } from './MapFooter';
+import type { MapOverlays, MapPress } from './mapOverlays';
+import { MapSurface } from './MapSurface';
+import { useBasemapStyle } from './useBasemapStyle';
+import { useOverlaySources } from './useOverlaySources';
+
+/** Room around fitted bounds for a pin above them and for the attribution below them. */
+const FIT_MARGINS: Padding = { top: 52, right: 44, bottom: 44, left: 40 };
+
+/** On a small phone, the vertical margins shrink to this share of the uncovered height. */
+const MAX_MARGIN_SHARE = 0.4;
+
+export interface MapCanvasHandle {
+  fitBounds(bounds: Bounds): void;
+  /** Centres `coordinate` at street level. */
+  showCoordinate(coordinate: Coordinate): void;
+  project(coordinate: Coordinate): ScreenPoint;
+  unproject(point: ScreenPoint): Coordinate;
+}
+
+interface MapCanvasProps {
+  ref?: Ref<MapCanvasHandle>;
+  overlays: MapOverlays;
+  initialBounds: Bounds;
+  /** What the "Show whole route" control fits. Null omits that control. */
+  routeBounds?: Bounds | null;
+  /** The heights that other views cover. The camera, attribution and controls stay inside them. */
+  insets?: { top?: number; bottom?: number };
+  hasControls?: boolean;
+  /** Drawn to the left of the controls. */
+  controlsAccessory?: ReactNode;
+  onPress?(press: MapPress): void;
+  /** Receives the zoom rounded down, at the start and on each change. */
+  onZoomLevelChange?(zoomLevel: number): void;
+  /** MapAnchor elements. */
+  children?: ReactNode;
+}
+
+/** The map of every screen: basemap, overlays, attribution and controls. */
+export function MapCanvas({
+  ref,
+  overlays,
+  initialBounds,
+  routeBounds = null,
+  insets: { top: topInset = 0, bottom: bottomInset = 0 } = {},
+  hasControls = true,
+  controlsAccessory,
+  onPress,
+  onZoomLevelChange,
+  children,
+}: MapCanvasProps) {
+  const { scheme } = useTheme();
+  const [cameraStore] = useState(() => createCameraStore(initialBounds));
+  const [size, setSize] = useState<Size | null>(null);
+  const [location, setLocation] = useState<Coordinate | null>(null);
+  const basemap = useBasemapStyle();
+  const sources = useOverlaySources(overlays, location);
+  const zoomLevel = useStore(cameraStore, ({ camera }) => camera && Math.floor(camera.zoom));
+  const { setViewport, fitBounds, showCoordinate } = cameraStore.getState();
+
+  useLayoutEffect(() => {
+    if (size) setViewport({ size, padding: getFitPadding(size, topInset, bottomInset) });
+  }, [size, topInset, bottomInset, setViewport]);
+
+  useEffect(() => {
+    if (zoomLevel !== null) onZoomLevelChange?.(zoomLevel);
+  }, [zoomLevel, onZoomLevelChange]);
+
+  useImperativeHandle(ref, () => {
+    function getView() {
+      const { camera, viewport } = cameraStore.getState();
+      if (!camera || !viewport) throw new Error('MapCanvas has no camera before its first layout');
+      return [camera, viewport.size] as const;
+    }
+    return {
+      fitBounds,
+      showCoordinate,
+      project: (coordinate) => convertToScreenPoint(coordinate, ...getView()),
+      unproject: (point) => convertToCoordinate(point, ...getView()),
+    };
+  }, [cameraStore, fitBounds, showCoordinate]);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A screen that another one covers can report an empty layout.
+    if (layout.width > 0 && layout.height > 0) setSize(layout);
+  }
+
+  function showLocation(coordinate: Coordinate) {
+    setLocation(coordinate);
+    showCoordinate(coordinate);
+  }
+
+  return (
+    <View
+      testID="map-canvas"
+      style={[styles.canvas, { backgroundColor: BASEMAP_COLORS[scheme].land }]}
+      onLayout={handleLayout}
+    >
+      {zoomLevel !== null && (
+        <MapSurface
+          key={basemap.key}
+          basemap={basemap}
+          cameraStore={cameraStore}
+          sources={sources}
+          onPress={onPress}
+        />
+      )}
+      <CameraStoreContext value={cameraStore}>{children}</CameraStoreContext>
+      <MapFooter
+        bottomInset={bottomInset}
+        onReloadBasemap={basemap.canRetry ? basemap.retryLoading : null}
+      >
+        {controlsAccessory}
+        {hasControls && (
+          <MapControls
+            availableHeight={(size?.height ?? Infinity) - topInset - bottomInset}
+            onFitRoute={routeBounds && (() => fitBounds(routeBounds))}
+            onLocationFound={showLocation}
+          />
+        )}
+      </MapFooter>
+    </View>
+  );
+}
+
+function getFitPadding({ height }: Size, topInset: number, bottomInset: number): Padding {
+  const uncoveredHeight = Math.max(0, height - topInset - bottomInset);
+  const { top, bottom } = FIT_MARGINS;
+  const scale = Math.min(1, (uncoveredHeight * MAX_MARGIN_SHARE) / (top + bottom));
+  return { ...FIT_MARGINS, top: topInset + top * scale, bottom: bottomInset + bottom * scale };
+}
+
+const styles = StyleSheet.create({
+  canvas: { flex: 1, overflow: 'hidden' },
+});

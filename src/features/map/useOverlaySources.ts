@@ -1,0 +1,139 @@
+import { useMemo } from 'react';
+
+import { buildCorridorBatches } from '@core/map/corridor';
+import { buildLineBatches } from '@core/map/geojson';
+import type { Coordinate } from '@core/models';
+import type { MapSource } from '@lib/map/mapView';
+import { type Theme, useTheme } from '@ui/theme';
+
+import type { MapOverlays } from './mapOverlays';
+import {
+  buildConnectorLayers,
+  buildCorridorLayers,
+  buildDashedLayers,
+  buildGapLayers,
+  buildRouteLayers,
+} from './overlays/lineLayers';
+import {
+  buildSelectedPlacePin,
+  buildStopPin,
+  PIN_LAYERS,
+  SELECTED_PIN_SCALE,
+  serializePins,
+} from './overlays/pinMarkers';
+import { buildPlaceLayers, PLACE_SOURCE_OPTIONS, serializePlaces } from './overlays/placeMarkers';
+import {
+  buildLocationLayers,
+  buildRoutePointLayers,
+  serializeEditingPoints,
+  serializeLocation,
+  serializeRouteEnds,
+} from './overlays/pointMarkers';
+
+export const PLACES_SOURCE_ID = 'places';
+
+/**
+ * Returns every overlay's source, bottom to top. An unused source stays in the list without
+ * features, because MapLibre Native puts a layer that is mounted later on top of all others.
+ */
+export function useOverlaySources(overlays: MapOverlays, location: Coordinate | null): MapSource[] {
+  const { route, gap, detourLine, dragGuide, places, selectedPlace, editing } = overlays;
+  const theme = useTheme();
+  const layers = useMemo(() => buildThemeLayers(theme), [theme]);
+  const connector = useMemo(
+    () => selectedPlace?.routeCoordinate && [selectedPlace.place, selectedPlace.routeCoordinate],
+    [selectedPlace],
+  );
+
+  return [
+    useCorridorSource(overlays, theme),
+    useSource({
+      id: 'gap',
+      data: useLineData(gap?.points),
+      layers: useMemo(() => buildGapLayers(theme, gap?.category), [theme, gap?.category]),
+    }),
+    useSource({ id: 'connector', data: useLineData(connector), layers: layers.connector }),
+    useSource({ id: 'detour', data: useLineData(detourLine), layers: layers.detour }),
+    useSource({ id: 'drag-guide', data: useLineData(dragGuide), layers: layers.dragGuide }),
+    useSource({
+      id: 'route',
+      data: useLineData(route),
+      layers: layers.route,
+      hitSlop: editing ? 12 : undefined,
+    }),
+    useSource({
+      id: PLACES_SOURCE_ID,
+      data: useMemo(() => serializePlaces(places ?? []), [places]),
+      layers: layers.places,
+      options: PLACE_SOURCE_OPTIONS,
+      hitSlop: 9,
+    }),
+    useSource({
+      id: 'route-points',
+      data: useMemo(
+        () => (editing ? serializeEditingPoints(editing) : serializeRouteEnds(route ?? [])),
+        [editing, route],
+      ),
+      layers: layers.routePoints,
+      hitSlop: editing ? 16 : undefined,
+    }),
+    usePinSource(overlays, theme),
+    useSource({
+      id: 'location',
+      data: useMemo(() => serializeLocation(location), [location]),
+      layers: layers.location,
+    }),
+  ];
+}
+
+function buildThemeLayers(theme: Theme) {
+  return {
+    connector: buildConnectorLayers(theme),
+    detour: buildDashedLayers('detour', theme, { width: 4.5, casingWidth: 9 }),
+    dragGuide: buildDashedLayers('drag-guide', theme, { width: 3, casingWidth: 7 }),
+    route: buildRouteLayers(theme),
+    places: buildPlaceLayers(theme),
+    routePoints: buildRoutePointLayers(theme),
+    location: buildLocationLayers(theme),
+  };
+}
+
+/** Keeps a source's identity until one of its fields changes, so that the view can skip it. */
+function useSource({ id, data, layers, options, hitSlop }: MapSource): MapSource {
+  return useMemo(
+    () => ({ id, data, layers, options, hitSlop }),
+    [id, data, layers, options, hitSlop],
+  );
+}
+
+function useLineData(points: readonly Coordinate[] | null | undefined): string {
+  return useSerializedBatches(useMemo(() => buildLineBatches(points ?? []), [points]));
+}
+
+function useCorridorSource({ corridor }: MapOverlays, theme: Theme): MapSource {
+  const { polyline, corridorM, searchedM = null } = corridor ?? {};
+  const batches = useMemo(
+    () => (polyline && corridorM ? buildCorridorBatches(polyline, corridorM) : []),
+    [polyline, corridorM],
+  );
+  return useSource({
+    id: 'corridor',
+    data: useSerializedBatches(batches),
+    layers: useMemo(() => buildCorridorLayers(theme, searchedM), [theme, searchedM]),
+  });
+}
+
+function usePinSource(overlays: MapOverlays, theme: Theme): MapSource {
+  const { stops, selectedStopId, selectedPlace, editing } = overlays;
+  const data = useMemo(() => {
+    const pins = (stops ?? []).map((stop, index) => {
+      const scale = stop.id === selectedStopId ? SELECTED_PIN_SCALE : 1;
+      return buildStopPin(stop, { stopNumber: index + 1, scale }, theme);
+    });
+    if (selectedPlace) pins.push(buildSelectedPlacePin(selectedPlace.place, theme));
+    // The selected pin is the largest, so this draws it last.
+    return serializePins(pins.sort((first, second) => first.scale - second.scale));
+  }, [stops, selectedStopId, selectedPlace, theme]);
+  // While editing, a press goes through a stop to the via point or the line below it.
+  return useSource({ id: 'pins', data, layers: PIN_LAYERS, hitSlop: editing ? undefined : 4 });
+}

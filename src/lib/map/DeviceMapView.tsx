@@ -1,0 +1,137 @@
+import {
+  Camera,
+  type CameraRef,
+  GeoJSONSource,
+  type GeoJSONSourceRef,
+  Images,
+  Layer,
+  type LngLat,
+  Map as MapLibreMap,
+  type ViewStateChangeEvent,
+} from '@maplibre/maplibre-react-native';
+import { memo, type RefObject, useImperativeHandle, useMemo, useRef } from 'react';
+import type { NativeSyntheticEvent } from 'react-native';
+
+import { type Camera as MapCamera, MAX_ZOOM, MIN_ZOOM } from '@core/map/camera';
+import type { Coordinate } from '@core/models';
+
+import type { MapSource, MapViewProps } from './mapView';
+
+type SourceRefs = Record<string, GeoJSONSourceRef | null>;
+
+/** Draws style-spec sources and layers with MapLibre Native. */
+export function DeviceMapView({
+  ref,
+  mapStyle,
+  initialCamera,
+  images,
+  sources,
+  onLoad,
+  onLoadError,
+  onCameraChange,
+  onPress,
+}: MapViewProps) {
+  const cameraRef = useRef<CameraRef>(null);
+  const sourcesRef = useRef<SourceRefs>({});
+  const initialViewState = useMemo(() => convertCamera(initialCamera), [initialCamera]);
+  const sdfImages = useMemo(
+    () =>
+      Object.fromEntries(
+        Object.entries(images).map(([name, source]) => [name, { source, sdf: true }]),
+      ),
+    [images],
+  );
+
+  useImperativeHandle(ref, () => ({
+    easeTo(camera, durationMs) {
+      cameraRef.current?.easeTo({ ...convertCamera(camera), duration: durationMs });
+    },
+    async getClusterExpansionZoom(sourceId, clusterId) {
+      const source = sourcesRef.current[sourceId];
+      if (!source) throw new Error(`sourceId "${sourceId}" is not mounted`);
+      return source.getClusterExpansionZoom(clusterId);
+    },
+  }));
+
+  function reportCamera({ nativeEvent }: NativeSyntheticEvent<ViewStateChangeEvent>) {
+    const { center, zoom, userInteraction } = nativeEvent;
+    onCameraChange({ center: convertLngLat(center), zoom }, userInteraction);
+  }
+
+  return (
+    <MapLibreMap
+      testID="map"
+      mapStyle={mapStyle}
+      // A SurfaceView ignores the opacity and clipping of screen and tab transitions.
+      androidView="texture"
+      attribution={false}
+      logo={false}
+      compass={false}
+      touchRotate={false}
+      touchPitch={false}
+      onDidFinishLoadingStyle={() => onLoad()}
+      onDidFailLoadingMap={() => onLoadError()}
+      onRegionIsChanging={reportCamera}
+      onRegionDidChange={reportCamera}
+      onPress={({ nativeEvent }) =>
+        onPress({ coordinate: convertLngLat(nativeEvent.lngLat), features: [] })
+      }
+    >
+      <Camera
+        ref={cameraRef}
+        initialViewState={initialViewState}
+        minZoom={MIN_ZOOM}
+        maxZoom={MAX_ZOOM}
+      />
+      <Images images={sdfImages} />
+      {sources.map((source) => (
+        <DeviceSource key={source.id} source={source} sourcesRef={sourcesRef} onPress={onPress} />
+      ))}
+    </MapLibreMap>
+  );
+}
+
+interface DeviceSourceProps extends Pick<MapViewProps, 'onPress'> {
+  source: MapSource;
+  sourcesRef: RefObject<SourceRefs>;
+}
+
+const DeviceSource = memo(function DeviceSource({
+  source,
+  sourcesRef,
+  onPress,
+}: DeviceSourceProps) {
+  const { id, data, layers, options, hitSlop } = source;
+  return (
+    <GeoJSONSource
+      ref={(sourceRef) => {
+        sourcesRef.current[id] = sourceRef;
+      }}
+      testID={`map-source-${id}`}
+      id={id}
+      data={data}
+      {...options}
+      {...(hitSlop !== undefined && {
+        hitbox: { top: hitSlop, right: hitSlop, bottom: hitSlop, left: hitSlop },
+        onPress: (event) => {
+          // The event would otherwise also reach the map's handler, as a press on the basemap.
+          event.stopPropagation();
+          const { lngLat, features } = event.nativeEvent;
+          onPress({ coordinate: convertLngLat(lngLat), features });
+        },
+      })}
+    >
+      {layers.map((layer) => (
+        <Layer key={layer.id} {...layer} />
+      ))}
+    </GeoJSONSource>
+  );
+});
+
+function convertLngLat([lon, lat]: LngLat): Coordinate {
+  return { lat, lon };
+}
+
+function convertCamera({ center, zoom }: MapCamera): { center: LngLat; zoom: number } {
+  return { center: [center.lon, center.lat], zoom };
+}
