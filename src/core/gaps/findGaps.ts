@@ -1,0 +1,99 @@
+import type {
+  Category,
+  DistanceInterval,
+  ProjectedPlace,
+  SearchCoverage,
+  Stop,
+} from '@core/models';
+import { getSearchedIntervals } from '@core/search/coverage';
+import { filterPlaces, type SearchOptions } from '@core/search/selection';
+
+// A shorter interval is a rounding difference between two measurements of one position.
+const MIN_INTERVAL_M = 1;
+
+// A gap of this length is worth a warning, however long the category's longest gap is.
+const NOTABLE_GAP_M = 10_000;
+
+/** A searched interval without a place of `category`. */
+export interface Gap extends DistanceInterval {
+  category: Category;
+}
+
+export interface CategoryGaps {
+  category: Category;
+  /** The distance of every projection of every place, ascending. */
+  placeDistancesM: number[];
+  /** In route order. The ends of a searched interval bound a gap as a place does. */
+  gaps: Gap[];
+  /** Null when no part of the route was searched. */
+  longestGap: Gap | null;
+  unsearchedIntervals: DistanceInterval[];
+}
+
+export interface GapInput extends SearchOptions {
+  lengthM: number;
+  places: readonly ProjectedPlace[];
+  coverage: readonly SearchCoverage[];
+}
+
+export function getIntervalLengthM({ startM, endM }: DistanceInterval): number {
+  return endM - startM;
+}
+
+/** Returns the gaps of each of `categories`, where it was searched at `corridorM` or wider. */
+export function findGaps(input: GapInput): CategoryGaps[] {
+  const { lengthM, places, coverage, categories, corridorM } = input;
+  return categories.map((category) => {
+    const placeDistancesM = filterPlaces(places, { categories: [category], corridorM })
+      .flatMap((place) => place.projections.map((projection) => projection.distAlongM))
+      .sort((first, second) => first - second);
+    const searchedIntervals = getSearchedIntervals(coverage, category, corridorM);
+    const gaps = searchedIntervals
+      .flatMap((interval) => splitInterval(interval, placeDistancesM))
+      .map(({ startM, endM }) => ({ category, startM, endM }));
+    return {
+      category,
+      placeDistancesM,
+      gaps,
+      longestGap: findLongestInterval(gaps),
+      unsearchedIntervals: invertIntervals(searchedIntervals, lengthM),
+    };
+  });
+}
+
+/** Returns the gap that starts at `stop`, if it is its category's longest or a notable one. */
+export function findGapAfterStop(categoryGaps: readonly CategoryGaps[], stop: Stop): Gap | null {
+  const entry = categoryGaps.find(({ category }) => category === stop.category);
+  const gap = entry?.gaps.find(({ startM }) => Math.abs(startM - stop.distAlongM) < MIN_INTERVAL_M);
+  if (!gap) return null;
+  return gap === entry?.longestGap || getIntervalLengthM(gap) >= NOTABLE_GAP_M ? gap : null;
+}
+
+function findLongestInterval(gaps: readonly Gap[]): Gap | null {
+  let longestGap: Gap | null = null;
+  for (const gap of gaps) {
+    if (!longestGap || getIntervalLengthM(gap) > getIntervalLengthM(longestGap)) longestGap = gap;
+  }
+  return longestGap;
+}
+
+function splitInterval(interval: DistanceInterval, distancesM: number[]): DistanceInterval[] {
+  const innerDistancesM = distancesM.filter(
+    (distanceM) => distanceM > interval.startM && distanceM < interval.endM,
+  );
+  return [interval.startM]
+    .concat(innerDistancesM)
+    .map((startM, index) => ({ startM, endM: innerDistancesM[index] ?? interval.endM }))
+    .filter(hasLength);
+}
+
+/** Returns the parts of [0, lengthM] outside `intervals`, which are ordered and disjoint. */
+function invertIntervals(intervals: DistanceInterval[], lengthM: number): DistanceInterval[] {
+  return [0, ...intervals.map((interval) => interval.endM)]
+    .map((startM, index) => ({ startM, endM: intervals[index]?.startM ?? lengthM }))
+    .filter(hasLength);
+}
+
+function hasLength(interval: DistanceInterval): boolean {
+  return getIntervalLengthM(interval) >= MIN_INTERVAL_M;
+}
