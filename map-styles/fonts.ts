@@ -1,4 +1,6 @@
-import { type Font, openSync } from 'fontkit';
+import { readFileSync } from 'node:fs';
+
+import { create as createFont, type Font } from 'fontkit';
 
 export type FontWeight = '500Medium' | '500Medium_Italic' | '700Bold' | '800ExtraBold';
 
@@ -7,5 +9,5 @@ export function openFont(weight: FontWeight): Font {
   const fontPath = require.resolve(
     `@expo-google-fonts/atkinson-hyperlegible-next/${weight}/AtkinsonHyperlegibleNext_${weight}.ttf`,
   );
-  return openSync(fontPath) as Font;
+  return createFont(readFileSync(fontPath)) as Font;
 }

@@ -38,7 +38,7 @@ export function encodeGlyphRange(weight: FontWeight, firstCodePoint: number): Ui
   const font = openFont(weight);
   const writer = new PbfWriter();
   const writeFontStack = () => {
-    writer.writeStringField(1, font.fullName);
+    writer.writeStringField(1, weight);
     writer.writeStringField(2, formatRange(firstCodePoint));
     for (let offset = 0; offset < GLYPHS_PER_RANGE; offset++) {
       const codePoint = firstCodePoint + offset;

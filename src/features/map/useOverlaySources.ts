@@ -29,6 +29,7 @@ import {
   serializeLocation,
   serializeRouteEnds,
 } from './overlays/pointMarkers';
+import { useSerializedBatches } from './useSerializedBatches';
 
 export const PLACES_SOURCE_ID = 'places';
 
