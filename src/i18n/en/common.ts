@@ -98,6 +98,8 @@ export const commonStrings = {
   startupFailure: {
     title: "Couldn't open your routes",
     message: 'Nothing has been deleted. Check that your phone has free storage, then try again.',
+    newerVersionMessage:
+      'They were saved by a newer version of Wayside. Update the app to open them.',
   },
   renderFailure: {
     title: 'Something went wrong',

@@ -1,1 +1,85 @@
-export const settingsStrings = {} as const;
+export const settingsStrings = {
+  freePlan: 'Free plan',
+  getPro: 'Get Pro',
+  manage: 'Manage',
+  restorePurchases: 'Restore purchases',
+  planning: 'Planning',
+  corridor: 'Default corridor width',
+  units: 'Units',
+  homeRegion: {
+    title: 'Home region',
+    description: 'Set by your first route',
+    notSet: 'Not set yet',
+  },
+  about: 'About and data',
+  footer: 'Wayside {{version}} · © OpenStreetMap contributors',
+  deleteAll: {
+    action: 'Delete all my data',
+    title: 'Delete all my data?',
+    message: "Your {{items}} and settings will be removed from this phone. This can't be undone.",
+    routeCount_one: '{{count}} route',
+    routeCount_other: '{{count, number}} routes',
+    files: 'exported files',
+    subscription: 'A Pro subscription is not cancelled.',
+    confirm: 'Delete all',
+    done: 'All your data has been deleted',
+    failed: "Some data couldn't be deleted. Try again.",
+  },
+  privacy: {
+    title: 'Privacy and terms',
+    onPhone: 'On your phone',
+    sent: 'What leaves your phone',
+    rights: 'Your choices',
+    terms: 'Terms of use',
+    account: {
+      title: 'No account, no tracking',
+      text: 'Wayside has no sign-in, no adverts and no analytics.',
+    },
+    storage: {
+      title: 'Your routes stay with you',
+      text: "Routes, stops, notes and settings are stored on this phone. Your phone's own backup may include them.",
+    },
+    location: {
+      title: 'Location is optional',
+      text: 'If you allow it, your location is used only to centre the map.',
+    },
+    server: {
+      title: 'Searching and routing',
+      text: "Points along your route go to Wayside's server to find places, paths and the country. A link you paste goes there to be downloaded. The server keeps none of it.",
+    },
+    map: {
+      title: 'The map',
+      text: 'The map server sees your IP address and which areas you look at.',
+    },
+    store: {
+      title: 'Payments',
+      text: "Your phone's app store handles Pro. Wayside never sees your name or payment details.",
+    },
+    deletion: {
+      title: 'Delete everything at any time',
+      text: '“Delete all my data” in Settings erases everything Wayside has stored on this phone.',
+    },
+  },
+  credits: {
+    title: 'Map data and licences',
+    data: 'Map data',
+    software: 'Software and design',
+    coverage: {
+      title: 'Coverage varies by area',
+      text: 'Places are mapped by volunteers. A spring can run dry and a shop can change its hours, so carry a reserve.',
+    },
+    openStreetMap: {
+      title: '© OpenStreetMap contributors',
+      text: 'Map, places and paths. Open Database License (ODbL).',
+    },
+    mapSchema: { title: '© OpenMapTiles', text: 'Map tile schema. CC BY 4.0.' },
+    elevation: { title: 'NASA SRTM', text: 'Elevation. Public domain.' },
+    borders: { title: 'country-coder', text: 'Country borders. ISC License.' },
+    mapLibre: { title: 'MapLibre', text: 'Map display. BSD and MIT licences.' },
+    typeface: {
+      title: 'Atkinson Hyperlegible Next',
+      text: 'Braille Institute. SIL Open Font License.',
+    },
+    icons: { title: 'Material Design Icons', text: 'Pictogrammers. Apache License 2.0.' },
+  },
+} as const;

@@ -7,6 +7,7 @@ import { EASE_OUT } from '../motion';
 import { durationsMs, spacing } from '../tokens';
 import { IsOverlayOpenContext, Overlay, type OverlayProps } from './Overlay';
 import { SheetBackground, SheetHandle, useBottomPadding } from './SheetSurface';
+import { SnackbarAnchor } from './SnackbarAnchor';
 
 const ANIMATION_CONFIG = { duration: durationsMs.sheet, easing: EASE_OUT };
 
@@ -57,6 +58,7 @@ function DraggableSheet({ onClose, children }: Omit<OverlayProps, 'visible'>) {
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View role="dialog" style={[styles.content, { paddingBottom }]}>
+          {isOpen && <SnackbarAnchor />}
           {children}
         </View>
       </BottomSheetScrollView>

@@ -25,7 +25,7 @@ interface OptionCardProps {
   trailing?: ReactNode;
   selected: boolean;
   disabled?: boolean;
-  onPress: () => void;
+  onPress?: () => void;
   'aria-label'?: string;
 }
 
@@ -50,7 +50,7 @@ export function OptionCard({
 
   function handlePress() {
     playHaptic('selection');
-    onPress();
+    onPress?.();
   }
 
   return (

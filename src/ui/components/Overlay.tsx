@@ -25,15 +25,17 @@ const SetOpenIdsContext = createContext<Dispatch<SetStateAction<string[]>>>(() =
 /** False while the enclosing overlay plays its exit animation. */
 export const IsOverlayOpenContext = createContext(true);
 
-/** Hides `children` from screen readers while any overlay is open. */
+/** Draws overlays above `children`, and hides those from screen readers while one is open. */
 export function OverlayProvider({ children }: { children: ReactNode }) {
   const [openIds, setOpenIds] = useState<string[]>([]);
   return (
     <SetOpenIdsContext value={setOpenIds}>
       <OpenIdsContext value={openIds}>
-        <View aria-hidden={openIds.length > 0} collapsable={false} style={styles.fill}>
-          {children}
-        </View>
+        <Portal.Host>
+          <View aria-hidden={openIds.length > 0} collapsable={false} style={styles.fill}>
+            {children}
+          </View>
+        </Portal.Host>
       </OpenIdsContext>
     </SetOpenIdsContext>
   );

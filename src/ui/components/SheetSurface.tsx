@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../theme';
 import { FLOATING_SHADOW, radii, spacing } from '../tokens';
+import { SnackbarAnchor } from './SnackbarAnchor';
 
 /** Returns the padding that keeps content at the bottom of the screen above the home bar. */
 export function useBottomPadding(): number {
@@ -35,6 +36,7 @@ export function SheetSurface({
   return (
     <View style={[styles.surface, { paddingBottom }, style]} {...props}>
       <SheetBackground />
+      <SnackbarAnchor />
       {showHandle && (
         <View style={styles.handlePosition}>
           <SheetHandle />

@@ -6,6 +6,8 @@ export {
   RoutesIllustration,
   StopsIllustration,
 } from '../graphics/illustrations';
+export { Mark } from '../graphics/Mark';
+export { ProIllustration } from '../graphics/ProIllustration';
 export { RouteThumbnail, THUMBNAIL_SIZE } from '../graphics/RouteThumbnail';
 export { CHART_GUTTER_WIDTH, createDistanceScale } from '../graphics/scales';
 export { Badge } from './Badge';
@@ -36,6 +38,7 @@ export { SegmentedControl } from './SegmentedControl';
 export { SheetHeader } from './SheetHeader';
 export { SheetBackground, SheetHandle, SheetSurface, useBottomPadding } from './SheetSurface';
 export { Skeleton } from './Skeleton';
+export { SnackbarAnchor, SnackbarAnchorProvider, useSnackbarOffset } from './SnackbarAnchor';
 export { Spinner } from './Spinner';
 export { type Stat, StatRow } from './StatRow';
 export { Stepper } from './Stepper';

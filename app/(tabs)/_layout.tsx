@@ -1,0 +1,1 @@
+export { RootTabsLayout as default } from '@features/shell/RootTabsLayout';

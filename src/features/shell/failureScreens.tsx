@@ -1,0 +1,102 @@
+import { type ErrorBoundaryProps, useRouter } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DatabaseVersionError } from '@data/database/database';
+import { Button, ContourTexture, EmptyState, type IconName, IconTile } from '@ui/components';
+
+import { AppFrame } from './AppFrame';
+
+const ILLUSTRATION_HEIGHT = 240;
+
+interface FailureScreenProps {
+  icon: IconName;
+  tone?: 'error' | 'primary';
+  title: string;
+  message: string;
+  children: ReactNode;
+}
+
+function FailureScreen({ icon, tone = 'error', ...props }: FailureScreenProps) {
+  const insets = useSafeAreaInsets();
+  const illustration = (
+    <View style={styles.illustration}>
+      <ContourTexture
+        centerXRatio={0.5}
+        centerY={ILLUSTRATION_HEIGHT / 2}
+        radius={ILLUSTRATION_HEIGHT / 2}
+        opacity={0.45}
+        faded
+      />
+      <IconTile icon={icon} tone={tone} size={72} />
+    </View>
+  );
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <EmptyState illustration={illustration} {...props} />
+    </View>
+  );
+}
+
+export function NotFoundScreen() {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <FailureScreen
+      icon="sign-direction"
+      tone="primary"
+      title={t('common.notFound.title')}
+      message={t('common.notFound.message')}
+    >
+      <Button label={t('common.notFound.action')} onPress={() => router.dismissTo('/')} />
+    </FailureScreen>
+  );
+}
+
+export function StartupFailureScreen({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const { t } = useTranslation();
+  const messageKey = error instanceof DatabaseVersionError ? 'newerVersionMessage' : 'message';
+  return (
+    <FailureScreen
+      icon="database-alert-outline"
+      title={t('common.startupFailure.title')}
+      message={t(`common.startupFailure.${messageKey}`)}
+    >
+      <Button label={t('common.tryAgain')} onPress={onRetry} />
+    </FailureScreen>
+  );
+}
+
+/** Replaces the root layout after a rendering error. */
+export function RenderFailureScreen({ retry }: ErrorBoundaryProps) {
+  return (
+    <AppFrame>
+      <RenderFailureMessage onRetry={retry} />
+    </AppFrame>
+  );
+}
+
+function RenderFailureMessage({ onRetry }: { onRetry: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <FailureScreen
+      icon="alert-circle-outline"
+      title={t('common.renderFailure.title')}
+      message={t('common.renderFailure.message')}
+    >
+      <Button label={t('common.tryAgain')} onPress={onRetry} />
+    </FailureScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  illustration: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    height: ILLUSTRATION_HEIGHT,
+  },
+});
