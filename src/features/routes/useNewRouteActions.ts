@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useImportActions } from '@features/import/ImportProvider';
+import { useImportActions } from '@features/import/useImportActions';
 
 /** Returns the three ways to get a new route. */
 export function useNewRouteActions() {

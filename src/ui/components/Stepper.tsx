@@ -100,5 +100,5 @@ function StepButton({ icon, label, isEnabled, onStep }: StepButtonProps) {
 
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', alignItems: 'center', borderRadius: radii.full },
-  value: { minWidth: 80 },
+  value: { minWidth: 92 },
 });
