@@ -1,4 +1,4 @@
-import { buildPoint, drawRoute, openImportedTrack } from '@tests/support/editing';
+import { applyAction, buildPoint, drawRoute, openImportedTrack } from '@tests/support/editing';
 
 import { createEmptyDraft } from './draft';
 import { getLastResolvedDraft, reduceEditor } from './editorReducer';
@@ -26,6 +26,15 @@ describe('summarizeDraft', () => {
     const { state } = await openImportedTrack([buildPoint(0, 0, null), buildPoint(500, 0, null)]);
 
     expect(summarizeDraft(getLastResolvedDraft(state))?.ascentM).toBeNull();
+  });
+
+  it('extends the profile across a leg without elevation', async () => {
+    const { state } = await openImportedTrack([buildPoint(0, 0, null), buildPoint(500, 0, null)]);
+    const extended = await applyAction(state, { type: 'append', coordinate: buildPoint(1000) });
+
+    const actual = summarizeDraft(getLastResolvedDraft(extended));
+
+    expect(actual?.samples[0]).toMatchObject({ distAlongM: 0, ele: 200 });
   });
 });
 

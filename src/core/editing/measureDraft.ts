@@ -1,4 +1,5 @@
 import {
+  getPoint,
   getPointAtDistance,
   measureClimb,
   measureDistanceM,
@@ -16,7 +17,7 @@ export interface DraftSummary {
   lengthM: number;
   /** Null when no leg has an elevation. */
   ascentM: number | null;
-  /** Evenly spaced points for the elevation profile. */
+  /** Points for the elevation profile, both ends included. */
   samples: MeasuredPoint[];
 }
 
@@ -38,7 +39,18 @@ export function summarizeDraft(draft: ResolvedDraft): DraftSummary | null {
     const distAlongM = measured.lengthM * (index / (ELEVATION_SAMPLE_COUNT - 1));
     return { ...getPointAlongSlices(measured, distAlongM), distAlongM };
   });
-  return { lengthM: measured.lengthM, ascentM, samples };
+  return { lengthM: measured.lengthM, ascentM, samples: bridgeMissingElevations(samples) };
+}
+
+/** Drops inner samples without elevation, so that the profile interpolates across them. */
+function bridgeMissingElevations(samples: MeasuredPoint[]): MeasuredPoint[] {
+  const knownSamples = samples.filter(({ ele }) => ele !== null);
+  if (knownSamples.length === 0) return samples;
+  return [
+    { ...getPoint(samples, 0), ele: getPoint(knownSamples, 0).ele },
+    ...samples.slice(1, -1).filter(({ ele }) => ele !== null),
+    { ...getPoint(samples, samples.length - 1), ele: knownSamples.at(-1)?.ele ?? null },
+  ];
 }
 
 export function getLegMidpoints(draft: Draft): LegPoint[] {

@@ -40,7 +40,11 @@ export function insertSpur(line: RouteLine, spur: Spur): { change: LineChange; s
 }
 
 /** A spur has to stay while the route ends on it, or another stop's spur branches from it. */
-export function canRemoveSpur(line: RouteLine, span: Span, stops: readonly Stop[]): boolean {
+export function canRemoveSpur(
+  line: Pick<RouteLine, 'points'>,
+  span: Span,
+  stops: readonly Stop[],
+): boolean {
   const hasBranch = stops.some(
     ({ detourSpan }) =>
       detourSpan && span.startIndex < detourSpan.startIndex && detourSpan.endIndex < span.endIndex,

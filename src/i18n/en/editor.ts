@@ -1,1 +1,40 @@
-export const editorStrings = {} as const;
+export const editorStrings = {
+  drawTitle: 'Draw route',
+  editTitle: 'Edit route',
+  clear: 'Clear',
+  activity: 'Activity',
+  startPrompt: "Tap where you'll start",
+  startPromptDetail: 'Zoom in to pick the exact spot.',
+  finishPrompt: "Now tap where you'll finish",
+  finishPromptDetail: 'The line follows paths between your points.',
+  start: 'Start',
+  deletePoint: 'Delete point',
+  finishHere: 'Finish here',
+  dragHandle: 'Selected point. Drag to move it.',
+  viaPointCount_zero: 'No via points',
+  viaPointCount_one: '{{count}} via point',
+  viaPointCount_other: '{{count, number}} via points',
+  status: {
+    untouched: 'Tap the line to add a point',
+    selected: 'Drag the point to reroute',
+    dragging: 'Release to reroute',
+    routing: 'Finding a path…',
+  },
+  failure: {
+    reverted: 'Your last change was undone.',
+    startOffPath: 'No path near your start',
+    startOffPathDetail: 'Tap it, then drag it to a road or trail.',
+  },
+  lengthWarning: {
+    free: "Routes over {{limit}} can't be saved without Pro",
+    pro: "Routes over {{limit}} can't be saved",
+    seePro: 'See Pro',
+  },
+  saveSheet: {
+    title: 'Name your route',
+    name: 'Name',
+    confirm: 'Save route',
+    defaultName: { hike: '{{distance}} hike', bike: '{{distance}} ride' },
+  },
+  saved: 'Route saved',
+} as const;

@@ -1,0 +1,1 @@
+export { DrawRouteScreen as default } from '@features/editor/DrawRouteScreen';

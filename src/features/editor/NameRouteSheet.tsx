@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { DraftSummary } from '@core/editing/measureDraft';
+import { MAX_NAME_LENGTH, type Profile } from '@core/models';
+import { useFormatters } from '@features/common/useFormatters';
+import { QuotaNote } from '@features/import/QuotaNote';
+import { getActivityName } from '@i18n/names';
+import { useAccountStore } from '@state/stores';
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  IconLabel,
+  RouteThumbnail,
+  SheetHeader,
+  TextField,
+} from '@ui/components';
+import { sizes, spacing } from '@ui/tokens';
+
+import type { RouteSave } from './useRouteSave';
+
+interface NameRouteSheetProps {
+  visible: boolean;
+  profile: Profile;
+  summary: DraftSummary;
+  save: RouteSave;
+  onSave: (name: string) => void;
+  onClose: () => void;
+}
+
+/** Asks for the name of a drawn route. A typed name is still there when the sheet opens again. */
+export function NameRouteSheet({
+  visible,
+  profile,
+  summary,
+  save,
+  onSave,
+  onClose,
+}: NameRouteSheetProps) {
+  const { t } = useTranslation();
+  const { formatDistance, formatRoundedDistance } = useFormatters();
+  const setsHomeRegion = useAccountStore((state) => state.appState.homeRegionCode === null);
+  const [typedName, setTypedName] = useState<string | null>(null);
+
+  const distance = formatRoundedDistance(summary.lengthM);
+  const name = typedName ?? t(`editor.saveSheet.defaultName.${profile}`, { distance });
+  const isNameMissing = name.trim() === '';
+
+  function submitName() {
+    if (!isNameMissing) onSave(name);
+  }
+
+  return (
+    <BottomSheet visible={visible} onClose={onClose}>
+      <SheetHeader
+        title={t('editor.saveSheet.title')}
+        subtitle={`${getActivityName(profile)} · ${formatDistance(summary.lengthM)}`}
+        leading={<RouteThumbnail polyline={summary.samples} size={sizes.field} />}
+        onClose={onClose}
+      />
+      <TextField
+        label={t('editor.saveSheet.name')}
+        value={name}
+        onChangeText={setTypedName}
+        maxLength={MAX_NAME_LENGTH}
+        error={isNameMissing ? t('common.errors.nameRequired') : null}
+        selectTextOnFocus={typedName === null}
+        returnKeyType="done"
+        onSubmitEditing={submitName}
+      />
+      {setsHomeRegion && <IconLabel icon="earth">{t('import.notes.homeRegion')}</IconLabel>}
+      {save.errorMessage && <Banner tone="error" message={save.errorMessage} />}
+      <View style={styles.footer}>
+        <Button
+          label={t('editor.saveSheet.confirm')}
+          disabled={isNameMissing}
+          loading={save.isSaving}
+          onPress={submitName}
+        />
+        <QuotaNote />
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.sm },
+});

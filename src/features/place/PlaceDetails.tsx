@@ -1,0 +1,89 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Place, Projection } from '@core/models';
+import { LengthWarning } from '@features/editor/LengthWarning';
+import { useStopActions } from '@features/stops/useStopActions';
+import { getCategoryName, getPlaceName } from '@i18n/names';
+import { Banner, Button, ButtonRow, Text } from '@ui/components';
+
+import { type DetourOverlay, DetourPreview } from './DetourPreview';
+import { PassDetails } from './PassDetails';
+import { PlaceSheetLayout } from './PlaceSheetLayout';
+import { useButtonIcon } from './useButtonIcon';
+import { useDetourPlan } from './useDetourPlan';
+
+interface PlaceDetailsProps {
+  place: Place;
+  projection: Projection;
+  passSelector: ReactNode;
+  onClose: () => void;
+  onDetourPreviewChange: (overlay: DetourOverlay | null) => void;
+}
+
+/** One pass of a place that has no stop yet. */
+export function PlaceDetails({
+  place,
+  projection,
+  passSelector,
+  onClose,
+  onDetourPreviewChange,
+}: PlaceDetailsProps) {
+  const { t } = useTranslation();
+  const getButtonIcon = useButtonIcon();
+  const { addStop } = useStopActions();
+  const { detour, requestDetour, cancelDetour } = useDetourPlan(place, projection);
+
+  if (detour.status === 'planned') {
+    return (
+      <DetourPreview
+        plan={detour.plan}
+        distAlongM={projection.distAlongM}
+        onCancel={cancelDetour}
+        onOverlayChange={onDetourPreviewChange}
+      />
+    );
+  }
+
+  function handleAddStop() {
+    void addStop(place, projection);
+    onClose();
+  }
+
+  return (
+    <PlaceSheetLayout
+      category={place.category}
+      title={getPlaceName(place)}
+      subtitle={getCategoryName(place.category)}
+      onClose={onClose}
+      footer={
+        <>
+          {detour.status === 'failed' && <Banner tone="error" message={detour.message} />}
+          {detour.status === 'tooLong' && <LengthWarning lengthM={detour.lengthM} />}
+          <ButtonRow>
+            <Button
+              label={t('place.addAsStop')}
+              icon={getButtonIcon('plus')}
+              onPress={handleAddStop}
+            />
+            <Button
+              label={t('place.addWithDetour')}
+              variant="tonal"
+              icon={getButtonIcon('directions-fork')}
+              loading={detour.status === 'routing'}
+              onPress={requestDetour}
+            />
+          </ButtonRow>
+          {(detour.status === 'idle' || detour.status === 'routing') && (
+            <Text variant="caption" color="textSecondary" align="center">
+              {t('place.actionsNote')}
+            </Text>
+          )}
+        </>
+      }
+    >
+      <PassDetails pass={projection} hours={place.hours} />
+      {passSelector}
+    </PlaceSheetLayout>
+  );
+}
