@@ -5,7 +5,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useOpenUrl } from '@features/common/useOpenUrl';
 import { useServices } from '@state/services';
 import { Banner, Button, Text } from '@ui/components';
-import { spacing } from '@ui/tokens';
 
 import { BenefitList } from './BenefitList';
 import { PaywallLayout } from './PaywallLayout';

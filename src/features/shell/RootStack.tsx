@@ -5,6 +5,8 @@ import { useOnForeground } from '@features/common/useOnForeground';
 import { ImportProvider } from '@features/import/ImportProvider';
 import { useAccountStore } from '@state/stores';
 
+import { ScreenErrorBoundary } from './failureScreens';
+
 export function RootStack() {
   const isMotionReduced = useReducedMotion();
   useOnForeground(useAccountStore((state) => state.refreshEntitlement));
@@ -15,9 +17,13 @@ export function RootStack() {
   return (
     <ImportProvider>
       <Stack
+        unstable_screenErrorBoundary={ScreenErrorBoundary}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       >
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="import" options={modalOptions} />
+        <Stack.Screen name="draw" options={modalOptions} />
+        <Stack.Screen name="edit/[id]" options={modalOptions} />
         <Stack.Screen name="paywall" options={modalOptions} />
       </Stack>
     </ImportProvider>

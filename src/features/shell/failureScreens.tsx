@@ -50,7 +50,7 @@ export function NotFoundScreen() {
       title={t('common.notFound.title')}
       message={t('common.notFound.message')}
     >
-      <Button label={t('common.notFound.action')} onPress={() => router.dismissTo('/')} />
+      <Button label={t('common.goToRoutes')} onPress={() => router.dismissTo('/')} />
     </FailureScreen>
   );
 }
@@ -69,16 +69,33 @@ export function StartupFailureScreen({ error, onRetry }: { error: unknown; onRet
   );
 }
 
-/** Replaces the root layout after a rendering error. */
-export function RenderFailureScreen({ retry }: ErrorBoundaryProps) {
+/** Replaces one screen after a rendering error. The stores and the other screens remain. */
+export function ScreenErrorBoundary({ retry }: ErrorBoundaryProps) {
+  const { t } = useTranslation();
+  const router = useRouter();
+  return (
+    <RenderFailureScreen onRetry={retry}>
+      {router.canDismiss() && (
+        <Button
+          label={t('common.goToRoutes')}
+          variant="text"
+          onPress={() => router.dismissTo('/')}
+        />
+      )}
+    </RenderFailureScreen>
+  );
+}
+
+/** Replaces the root layout after a rendering error outside every screen, such as in a sheet. */
+export function RootErrorBoundary({ retry }: ErrorBoundaryProps) {
   return (
     <AppFrame>
-      <RenderFailureMessage onRetry={retry} />
+      <RenderFailureScreen onRetry={retry} />
     </AppFrame>
   );
 }
 
-function RenderFailureMessage({ onRetry }: { onRetry: () => void }) {
+function RenderFailureScreen({ onRetry, children }: { onRetry: () => void; children?: ReactNode }) {
   const { t } = useTranslation();
   return (
     <FailureScreen
@@ -87,6 +104,7 @@ function RenderFailureMessage({ onRetry }: { onRetry: () => void }) {
       message={t('common.renderFailure.message')}
     >
       <Button label={t('common.tryAgain')} onPress={onRetry} />
+      {children}
     </FailureScreen>
   );
 }

@@ -10,6 +10,7 @@ export const commonStrings = {
   save: 'Save',
   tryAgain: 'Try again',
   undo: 'Undo',
+  goToRoutes: 'Go to Routes',
   loading: 'Loading',
   increase: 'Increase {{name}}',
   decrease: 'Decrease {{name}}',
@@ -93,7 +94,6 @@ export const commonStrings = {
   notFound: {
     title: 'This link leads nowhere',
     message: "Wayside can't open it. Your routes are where you left them.",
-    action: 'Go to Routes',
   },
   startupFailure: {
     title: "Couldn't open your routes",
