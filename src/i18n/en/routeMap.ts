@@ -18,8 +18,6 @@ export const routeMapStrings = {
     denied: "To see where you are, allow location for Wayside in your phone's settings.",
     unavailable: "Couldn't find your location. Check that location is switched on.",
   },
-  placeCount_one: '{{count}} place',
-  placeCount_other: '{{count, number}} places',
   markerLimit: 'Showing the nearest {{shown, number}} of {{total, number}}',
   panel: { expand: 'Expand panel', collapse: 'Collapse panel' },
 } as const;
