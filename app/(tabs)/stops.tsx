@@ -1,0 +1,1 @@
+export { RootStopsScreen as default } from '@features/stops/RootStopsScreen';

@@ -1,0 +1,1 @@
+export { StopsScreen as default } from '@features/stops/StopsScreen';

@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+
+import type { Stop } from '@core/models';
+import { FinishMarker, StartMarker, StopNumber, useBottomPadding } from '@ui/components';
+
+import type { TimelineItem } from './buildTimelineItems';
+import { StopCard } from './StopCard';
+import { DayHeading, EndpointRow, StopIntervalRow, TimelineRow } from './timelineRows';
+
+interface StopTimelineProps {
+  items: TimelineItem[];
+  header: ReactElement;
+  footer: ReactElement;
+  onEditStop: (stop: Stop) => void;
+}
+
+const getItemType = (item: TimelineItem) => item.kind;
+
+export function StopTimeline({ items, header, footer, onEditStop }: StopTimelineProps) {
+  const paddingBottom = useBottomPadding();
+
+  function renderItem({ item }: { item: TimelineItem }) {
+    switch (item.kind) {
+      case 'start':
+        return (
+          <TimelineRow marker={<StartMarker />} line="belowMarker">
+            <EndpointRow {...item} />
+          </TimelineRow>
+        );
+      case 'day':
+        return (
+          <TimelineRow line={item.dayNumber === 1 ? 'none' : 'full'}>
+            <DayHeading {...item} />
+          </TimelineRow>
+        );
+      case 'interval':
+        return (
+          <TimelineRow>
+            <StopIntervalRow {...item} />
+          </TimelineRow>
+        );
+      case 'stop':
+        return (
+          <TimelineRow marker={<StopNumber number={item.number} />}>
+            <StopCard item={item} onPress={() => onEditStop(item.stop)} />
+          </TimelineRow>
+        );
+      case 'finish':
+        return (
+          <TimelineRow marker={<FinishMarker />} line="aboveMarker">
+            <EndpointRow {...item} />
+          </TimelineRow>
+        );
+    }
+  }
+
+  return (
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      getItemType={getItemType}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      contentContainerStyle={{ paddingBottom }}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { useRouter } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useGaps } from '@features/gaps/useGaps';
+import { ScheduleChips } from '@features/schedule/ScheduleChips';
+import { ScheduleSheet } from '@features/schedule/ScheduleSheet';
+import { useSchedule } from '@features/schedule/useSchedule';
+import { useOpenRouteStore } from '@state/stores';
+import { Button, EmptyState, StopsIllustration } from '@ui/components';
+import { useTheme } from '@ui/theme';
+
+import { buildTimelineItems } from './buildTimelineItems';
+import { EditStopSheet } from './EditStopSheet';
+import { StopTimeline } from './StopTimeline';
+
+/** The stops of the open route. */
+export function StopsScreen() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const router = useRouter();
+  const routeId = useOpenRouteStore((state) => state.routeId);
+  const polyline = useOpenRouteStore((state) => state.polyline);
+  const stops = useOpenRouteStore((state) => state.stops);
+  const schedule = useSchedule();
+  const categoryGaps = useGaps();
+  const [editedStopId, setEditedStopId] = useState<string | null>(null);
+  const [isScheduleOpen, setIsScheduleOpen] = useState(false);
+  const items = useMemo(
+    () => (polyline && schedule ? buildTimelineItems(polyline, schedule, categoryGaps) : []),
+    [categoryGaps, polyline, schedule],
+  );
+  if (!schedule) return null;
+
+  const openPlaces = () => router.navigate(`/routes/${routeId}/places`);
+
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+      {stops.length === 0 ? (
+        <EmptyState
+          illustration={<StopsIllustration />}
+          title={t('stops.empty.title')}
+          message={t('stops.empty.message')}
+        >
+          <Button
+            icon="magnify"
+            label={t('stops.empty.action')}
+            onPress={openPlaces}
+            style={styles.centered}
+          />
+        </EmptyState>
+      ) : (
+        <StopTimeline
+          items={items}
+          header={<ScheduleChips schedule={schedule} onPress={() => setIsScheduleOpen(true)} />}
+          footer={
+            <Button
+              variant="text"
+              icon="plus"
+              label={t('stops.timeline.addStop')}
+              onPress={openPlaces}
+              style={styles.centered}
+            />
+          }
+          onEditStop={(stop) => setEditedStopId(stop.id)}
+        />
+      )}
+      <EditStopSheet
+        stop={stops.find(({ id }) => id === editedStopId) ?? null}
+        onClose={() => setEditedStopId(null)}
+      />
+      <ScheduleSheet visible={isScheduleOpen} onClose={() => setIsScheduleOpen(false)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  centered: { alignSelf: 'center' },
+});
