@@ -3,14 +3,15 @@ import { escapeText } from 'entities/escape';
 
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, truncateText } from '@core/models';
 
-// Control characters except tab and line breaks, unpaired surrogates, and the two noncharacters
-// that XML 1.0 cannot represent.
-const UNPRINTABLE_PATTERN = /[\0-\x08\x0B\x0C\x0E-\x1F\x7F-\x9F\uD800-\uDFFF\uFFFE\uFFFF]/gu;
+import { removeComments } from './xml/xmlElement';
+
+// Control characters except tab and line breaks, and the two noncharacters that XML 1.0 forbids.
+const UNPRINTABLE_PATTERN = /[\0-\x08\x0B\x0C\x0E-\x1F\x7F-\x9F\uFFFE\uFFFF]/g;
 
 // Only a known tag marks a description as HTML, so that "<see map>" stays text.
 const KNOWN_TAG_PATTERN =
   /<\/?(?:a|b|body|br|center|div|em|font|h[1-6]|hr|html|i|iframe|img|li|p|pre|script|small|span|strong|style|table|td|tr|u|ul)(?:[\s/][^<>]*)?>/i;
-const HIDDEN_CONTENT_PATTERN = /<(head|script|style)\b[^]*?(?:<\/\1>|$)|<!--[^]*?(?:-->|$)/gi;
+const HIDDEN_CONTENT_PATTERN = /<(head|script|style)\b[^]*?(?:<\/\1>|$)/gi;
 const LINE_BREAK_TAG_PATTERN = /<\/?(?:br|div|h[1-6]|hr|li|p|tr)\b[^<>]*>/gi;
 const CELL_TAG_PATTERN = /<\/?t[dh]\b[^<>]*>/gi;
 const TAG_PATTERN = /<[/!?]?[a-z][^<>]*>/gi;
@@ -42,7 +43,7 @@ export function writeDescription(note: string): string {
 }
 
 function removeTags(html: string): string {
-  return html
+  return removeComments(html)
     .replace(HIDDEN_CONTENT_PATTERN, '')
     .replace(CELL_TAG_PATTERN, ' ')
     .split(LINE_BREAK_TAG_PATTERN)

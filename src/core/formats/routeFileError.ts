@@ -19,6 +19,10 @@ const CODE_BY_CAUSE = {
 export type RouteFileErrorCause = keyof typeof CODE_BY_CAUSE;
 export type RouteFileErrorCode = (typeof CODE_BY_CAUSE)[RouteFileErrorCause];
 
+export function getErrorCode(cause: RouteFileErrorCause): RouteFileErrorCode {
+  return CODE_BY_CAUSE[cause];
+}
+
 /** A refused file. `code` selects the title that the user sees, and `cause` the line below it. */
 export class RouteFileError extends Error {
   override readonly name = 'RouteFileError';
@@ -29,7 +33,7 @@ export class RouteFileError extends Error {
     message: string,
   ) {
     super(message);
-    this.code = CODE_BY_CAUSE[cause];
+    this.code = getErrorCode(cause);
   }
 }
 

@@ -6,7 +6,7 @@ import { readName, readNote } from '../plainText';
 import type { ReportProgress } from '../progress';
 import { PolylineBuilder, type RouteContent, selectPolyline } from '../routeContent';
 import { visitElements, type XmlDialect } from '../xml/visitElements';
-import { getChildText, type XmlElement } from '../xml/xmlElement';
+import { getChildText, removeComments, type XmlElement } from '../xml/xmlElement';
 
 // Times and sensor values are most of a recording, so the content of trkpt is only searched for ele.
 const GPX_DIALECT: XmlDialect = {
@@ -36,7 +36,11 @@ export async function readGpx(text: string, reportProgress: ReportProgress): Pro
   function handleElementEnd(element: XmlElement): void {
     switch (element.name) {
       case 'trkpt':
-        addPoint(trackPolyline, element, ELEVATION_PATTERN.exec(element.rawText)?.[1]);
+        addPoint(
+          trackPolyline,
+          element,
+          ELEVATION_PATTERN.exec(removeComments(element.rawText))?.[1],
+        );
         break;
       case 'trkseg':
         trackPolyline.endSection();

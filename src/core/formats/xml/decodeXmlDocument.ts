@@ -2,9 +2,9 @@ import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import sniffEncoding from 'html-encoding-sniffer';
 
 import { RouteFileError } from '../routeFileError';
+import { removeComments } from './xmlElement';
 
 const MAX_PROLOG_LENGTH = 65_536;
-const COMMENT_PATTERN = /<!--[^]*?(?:-->|$)/g;
 const START_TAG_PATTERN = /<((?:[\w.-]+:)?([a-z][\w.-]*))(?=[\s/>])[^<>]*?(\/?)(?:>|$)/i;
 const WEB_PAGE_PATTERN = /<(?:!doctype\s+html|html|head|body)\b/i;
 
@@ -26,7 +26,7 @@ export interface XmlDocument {
 /** Identifies GPX or KML by its root element, and refuses a document that ends early. */
 export function decodeXmlDocument(bytes: Uint8Array): XmlDocument {
   const text = legacyHookDecode(bytes, sniffEncoding(bytes, { xml: true }));
-  const prolog = text.slice(0, MAX_PROLOG_LENGTH).replace(COMMENT_PATTERN, '');
+  const prolog = removeComments(text.slice(0, MAX_PROLOG_LENGTH));
   const [, tagName, localName = '', selfClosingSlash] = START_TAG_PATTERN.exec(prolog) ?? [];
 
   const format = FORMAT_BY_ROOT_NAME.get(localName);

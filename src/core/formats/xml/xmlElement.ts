@@ -16,3 +16,8 @@ export function getChildText(element: XmlElement, name: string): string {
   // HTML's names are a superset of XML's, and some writers use them: "&eacute;".
   return decodeHTMLStrict(element.lastChildren?.get(name)?.rawText ?? '');
 }
+
+export function removeComments(markup: string): string {
+  // This runs for every track point, and the search is much faster than the replacement.
+  return markup.includes('<!--') ? markup.replace(/<!--[^]*?(?:-->|$)/g, '') : markup;
+}
