@@ -1,0 +1,5 @@
+import { type ImportActions, useImportContext } from './importContext';
+
+export function useImportActions(): ImportActions {
+  return useImportContext().actions;
+}
