@@ -3,11 +3,12 @@ package routing
 import "wayside/server/internal/routing/polyline"
 
 // fragmentRules define a fragment: a component shorter than maxLengthM that has a node within
-// maxSeparationM of a longer component. A fragment is usually a mapping error or lies behind a
-// private gate. A component that matches no rule is a real island.
+// maxSeparationM of a component over twice as long. A fragment is usually a mapping error or lies
+// behind a blocked way. A component that matches no rule is a real island.
 var fragmentRules = []struct{ maxLengthM, maxSeparationM float64 }{
 	{maxLengthM: 1_000, maxSeparationM: SnapRadiusM},
-	{maxLengthM: 10_000, maxSeparationM: 100},
+	{maxLengthM: 5_000, maxSeparationM: 250},
+	{maxLengthM: 50_000, maxSeparationM: 100},
 }
 
 // markFragments assigns snapFallback to the edges of fragments and to one-way edges between two
@@ -38,7 +39,7 @@ func (g *Graph) markFragments(layer *profileLayer, components []uint32) {
 	for edge := range preferredEdges {
 		component := getComponent(edge)
 		lengthM := lengthsM[component]
-		isInLongerComponent := func(other uint32) bool { return isPreferred(other) && lengthsM[getComponent(other)] > lengthM }
+		isInLongerComponent := func(other uint32) bool { return isPreferred(other) && lengthsM[getComponent(other)] > 2*lengthM }
 		for _, rule := range fragmentRules {
 			if lengthM < rule.maxLengthM && !isFragment[component] {
 				isFragment[component] = g.hasEdgeNearEnds(edge, rule.maxSeparationM, isInLongerComponent)
