@@ -7,7 +7,6 @@ import (
 	"fmt"
 	"io"
 	"log/slog"
-	"runtime/debug"
 	"sync/atomic"
 	"time"
 
@@ -15,6 +14,9 @@ import (
 	"wayside/server/internal/routing"
 	"wayside/server/internal/storage"
 )
+
+// refreshTimeout ends a load whose connection stalls, so that the next poll can retry it.
+const refreshTimeout = 15 * time.Minute
 
 // ErrNotLoaded is returned until a graph dataset has been loaded.
 var ErrNotLoaded = errors.New("livegraph: no routing graph is loaded")
@@ -31,6 +33,8 @@ type Router struct {
 	source  Source
 	logger  *slog.Logger
 	current atomic.Pointer[loadedGraph]
+	// unreadableID is the last dataset that a retry cannot load. Only RefreshGraph accesses it.
+	unreadableID storage.DatasetID
 }
 
 type loadedGraph struct {
@@ -76,7 +80,7 @@ func (r *Router) PollSource(ctx context.Context, interval time.Duration) {
 }
 
 // RefreshGraph loads the active graph if it has changed. A failure is logged and keeps the current
-// graph.
+// graph. Calls must not overlap.
 func (r *Router) RefreshGraph(ctx context.Context) {
 	if err := r.loadChangedGraph(ctx); err != nil && ctx.Err() == nil {
 		r.logger.Error("graph refresh failed", "error", err)
@@ -84,22 +88,28 @@ func (r *Router) RefreshGraph(ctx context.Context) {
 }
 
 func (r *Router) loadChangedGraph(ctx context.Context) error {
+	ctx, cancel := context.WithTimeout(ctx, refreshTimeout)
+	defer cancel()
 	activeID, err := r.source.FindActiveGraphID(ctx)
 	if err != nil {
 		return err
 	}
-	if current := r.current.Load(); current != nil && current.datasetID == activeID {
+	current := r.current.Load()
+	if activeID == r.unreadableID || (current != nil && activeID == current.datasetID) {
 		return nil
 	}
-	// The previous graph can occupy gigabytes, which the runtime would release only gradually.
-	defer debug.FreeOSMemory()
-	return r.source.ReadActiveGraph(ctx, func(id storage.DatasetID, reader io.Reader) error {
-		graph, err := routing.ReadGraph(reader)
-		if err != nil {
-			return fmt.Errorf("livegraph: read dataset %d: %w", id, err)
-		}
-		r.current.Store(&loadedGraph{datasetID: id, graph: graph})
-		r.logger.Info("graph loaded", "datasetId", id)
-		return nil
-	})
+	return loadWithBoundedHeap(func() error { return r.source.ReadActiveGraph(ctx, r.replaceGraph) })
+}
+
+func (r *Router) replaceGraph(id storage.DatasetID, reader io.Reader) error {
+	graph, err := routing.ReadGraph(reader)
+	if errors.Is(err, storage.ErrCorruptGraph) || errors.Is(err, routing.ErrFormatVersion) {
+		r.unreadableID = id
+	}
+	if err != nil {
+		return fmt.Errorf("livegraph: read dataset %d: %w", id, err)
+	}
+	r.current.Store(&loadedGraph{datasetID: id, graph: graph})
+	r.logger.Info("graph loaded", "datasetId", id)
+	return nil
 }

@@ -73,7 +73,7 @@ func TestFindRouteFailsWithoutAGraph(t *testing.T) {
 
 func TestRefreshLoadsANewDataset(t *testing.T) {
 	t.Parallel()
-	source := &fakeSource{content: serializeStreet(t, 6.01)}
+	source := &fakeSource{activeID: 1, content: serializeStreet(t, 6.01)}
 	router := refreshNewRouter(t, source)
 	require.Error(t, routeEastTo(t, router, 6.1))
 
@@ -85,7 +85,7 @@ func TestRefreshLoadsANewDataset(t *testing.T) {
 
 func TestRefreshSkipsAnUnchangedDataset(t *testing.T) {
 	t.Parallel()
-	source := &fakeSource{content: serializeStreet(t, 6.01)}
+	source := &fakeSource{activeID: 1, content: serializeStreet(t, 6.01)}
 
 	refreshNewRouter(t, source).RefreshGraph(t.Context())
 
@@ -94,7 +94,7 @@ func TestRefreshSkipsAnUnchangedDataset(t *testing.T) {
 
 func TestUnreadableDatasetKeepsThePreviousGraph(t *testing.T) {
 	t.Parallel()
-	source := &fakeSource{content: serializeStreet(t, 6.01)}
+	source := &fakeSource{activeID: 1, content: serializeStreet(t, 6.01)}
 	router := refreshNewRouter(t, source)
 
 	source.activateContent([]byte("corrupt"))
@@ -103,9 +103,18 @@ func TestUnreadableDatasetKeepsThePreviousGraph(t *testing.T) {
 	assert.NoError(t, routeEastTo(t, router, 6.01))
 }
 
+func TestRefreshDoesNotRetryAnotherFormatVersion(t *testing.T) {
+	t.Parallel()
+	source := &fakeSource{activeID: 1, content: make([]byte, 64)}
+
+	refreshNewRouter(t, source).RefreshGraph(t.Context())
+
+	assert.Equal(t, 1, source.readCount)
+}
+
 func TestCheckGraphFailsWhileTheActiveGraphIsNotLoaded(t *testing.T) {
 	t.Parallel()
-	router := refreshNewRouter(t, &fakeSource{content: []byte("corrupt")})
+	router := refreshNewRouter(t, &fakeSource{activeID: 1, content: []byte("corrupt")})
 
 	assert.ErrorIs(t, router.CheckGraph(t.Context()), livegraph.ErrNotLoaded)
 }

@@ -54,6 +54,10 @@ type activeDataset struct {
 // datasets. Readers see the previous datasets until the activation. It reorders data.Places.
 func (s *Store) ReplaceDatasets(ctx context.Context, data Import) error {
 	return s.runWithImportLock(ctx, func(db *gorm.DB) error {
+		// The rows of a failed import go first, so that repeated failures do not fill the disk.
+		if err := removeInactiveDatasets(db); err != nil {
+			return fmt.Errorf("storage: remove inactive datasets: %w", err)
+		}
 		activations, err := writeDatasets(db, data)
 		if err != nil {
 			return err

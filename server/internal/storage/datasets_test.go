@@ -66,6 +66,17 @@ func TestReplaceDatasetsRemovesTheRowsOfAFailedImport(t *testing.T) {
 	assertOnlyOneImportIsStored(t, database, 3)
 }
 
+func TestRepeatedFailuresDoNotAccumulateRows(t *testing.T) {
+	t.Parallel()
+	database := storagetest.CreateDatabase(t)
+	runFailingImport(t, database.Store)
+	expectedCount := database.CountRows(t, "places")
+
+	runFailingImport(t, database.Store)
+
+	assert.Equal(t, expectedCount, database.CountRows(t, "places"))
+}
+
 func TestConcurrentImportsLeaveOneCompleteImport(t *testing.T) {
 	t.Parallel()
 	database := storagetest.CreateDatabase(t)

@@ -83,12 +83,16 @@ func selectPlaces(db *gorm.DB, query places.Query) ([]places.Place, error) {
 
 	var found []places.Place
 	var place places.Place
+	var latE7, lonE7 int64
+	// database/sql converts to types other than string and int64 through reflection and text.
+	columns := []any{
+		(*string)(&place.Category), (*string)(&place.OSMType), &place.OSMID, &latE7, &lonE7, &place.Name, &place.Hours,
+	}
 	for rows.Next() {
-		err := rows.Scan(&place.Category, &place.OSMType, &place.OSMID,
-			&place.Coordinate.Lat, &place.Coordinate.Lon, &place.Name, &place.Hours)
-		if err != nil {
+		if err := rows.Scan(columns...); err != nil {
 			return nil, err
 		}
+		place.Coordinate = geo.CoordinateE7{Lat: int32(latE7), Lon: int32(lonE7)}
 		if geo.DistanceM(query.Center, place.Coordinate.ToDegrees()) <= query.RadiusM {
 			found = append(found, place)
 		}
