@@ -1,11 +1,9 @@
 //go:build unix
 
-package main_test
+package main
 
 import (
-	"context"
 	"io"
-	"log"
 	"net/http"
 	"os"
 	"os/exec"
@@ -28,29 +26,25 @@ const (
 	longRouteBody  = `{"profile":"hike","points":[[45,6],[45,6.1]]}`
 )
 
-var (
-	binaryPath           string
-	listenAddressPattern = regexp.MustCompile(`"msg":"listening","address":"([^"]+)"`)
-)
+const runMainVariable = "WAYSIDE_TEST_RUN_MAIN"
 
-// TestMain builds the production binary, which all tests of this package run as a process.
+var listenAddressPattern = regexp.MustCompile(`"msg":"listening","address":"([^"]+)"`)
+
+// TestMain lets the test binary act as the wayside command, which the tests run as a child process.
 func TestMain(m *testing.M) {
-	directory, err := os.MkdirTemp("", "wayside")
-	if err != nil {
-		log.Panic(err)
-	}
-	defer os.RemoveAll(directory)
-	binaryPath = filepath.Join(directory, "wayside")
-	if output, err := exec.CommandContext(context.Background(), "go", "build", "-o", binaryPath).CombinedOutput(); err != nil {
-		log.Panicf("go build: %v\n%s", err, output)
+	if os.Getenv(runMainVariable) != "" {
+		main()
+		return
 	}
 	m.Run()
 }
 
 func newCommand(tb testing.TB, dsn string, arguments ...string) *exec.Cmd {
 	tb.Helper()
+	binaryPath, err := os.Executable()
+	require.NoError(tb, err)
 	command := exec.CommandContext(tb.Context(), binaryPath, arguments...)
-	command.Env = []string{"DATABASE_DSN=" + dsn, "LISTEN_ADDRESS=127.0.0.1:0", "RATE_LIMIT_PER_SECOND=0"}
+	command.Env = []string{runMainVariable + "=1", "DATABASE_DSN=" + dsn, "LISTEN_ADDRESS=127.0.0.1:0", "RATE_LIMIT_PER_SECOND=0"}
 	return command
 }
 
