@@ -1,6 +1,7 @@
 import type {
   ExpressionSpecification,
   SymbolLayerSpecification,
+  VariableAnchorOffsetCollectionSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 
 import { blendColors } from '@ui/color';
@@ -31,6 +32,41 @@ const SETTLEMENT_GROUPS = [
   { classNames: ['town'], minzoom: 7, font: 'bold', size: 12.5 },
   { classNames: ['city'], minzoom: 4, font: 'bold', size: 13.5 },
 ] as const;
+
+// A name takes the first position that the route and its markers leave free. Offsets are in ems.
+// Only a town's name may move far enough to clear a cluster of markers.
+const VILLAGE_POSITIONS: VariableAnchorOffsetCollectionSpecification = [
+  'center',
+  [0, 0],
+  'top',
+  [0, 1],
+  'bottom',
+  [0, -1],
+];
+const TOWN_POSITIONS: VariableAnchorOffsetCollectionSpecification = [
+  'center',
+  [0, 0],
+  ...buildSurroundingPositions(0.9, 0.7),
+  ...buildSurroundingPositions(1.8, 1.4),
+  ...buildSurroundingPositions(2.9, 2),
+];
+
+function buildSurroundingPositions(
+  x: number,
+  y: number,
+): VariableAnchorOffsetCollectionSpecification {
+  const offsetsByAnchor: Record<string, [number, number]> = {
+    left: [x, 0],
+    right: [-x, 0],
+    top: [0, y],
+    bottom: [0, -y],
+    'top-left': [x / 2, y],
+    'bottom-right': [-x / 2, -y],
+    'top-right': [-x / 2, y],
+    'bottom-left': [x / 2, -y],
+  };
+  return Object.entries(offsetsByAnchor).flat();
+}
 
 export function buildLabelLayers(scheme: ColorScheme): SymbolLayerSpecification[] {
   const colors = BASEMAP_COLORS[scheme];
@@ -96,21 +132,9 @@ export function buildLabelLayers(scheme: ColorScheme): SymbolLayerSpecification[
         'text-field': NAME,
         'text-font': [FONT_STACKS[font]],
         'text-size': scaleByZoom({ 10: size, 15: size + 2.5 }),
-        // A name takes the first of these positions that the route leaves free.
-        'text-variable-anchor': [
-          'center',
-          'left',
-          'right',
-          'top',
-          'bottom',
-          'top-left',
-          'top-right',
-          'bottom-left',
-          'bottom-right',
-        ],
-        'text-radial-offset': 1,
+        'text-variable-anchor-offset': font === 'bold' ? TOWN_POSITIONS : VILLAGE_POSITIONS,
         'text-justify': 'auto',
-        'text-padding': font === 'bold' ? 1 : 6,
+        'text-padding': font === 'bold' ? 2 : 9,
         'symbol-sort-key': ['to-number', ['get', 'rank']],
       },
       paint: buildPaint(colors.label),

@@ -102,10 +102,10 @@ function buildAreaLayer(
 }
 
 function buildHillshadeLayer(scheme: ColorScheme): LayerSpecification {
-  const { label, roadMinor } = BASEMAP_COLORS[scheme];
+  const { label, path, roadMinor } = BASEMAP_COLORS[scheme];
   const [shadow, highlight] =
     scheme === 'light'
-      ? [formatRgba(label, 0.22), formatRgba(roadMinor, 0.3)]
+      ? [formatRgba(blendColors(label, path, 0.55), 0.24), formatRgba(roadMinor, 0.3)]
       : ['rgba(0, 0, 0, 0.5)', formatRgba(label, 0.08)];
   return {
     id: 'hillshade',

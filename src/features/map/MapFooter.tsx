@@ -9,7 +9,7 @@ import { useTheme } from '@ui/theme';
 import { durationsMs, radii, spacing } from '@ui/tokens';
 
 const INSET_TRANSITION: CSSTransitionProperties = {
-  transitionProperty: 'bottom',
+  transitionProperty: 'height',
   transitionDuration: durationsMs.chip,
   transitionTimingFunction: 'ease-out',
 };
@@ -27,33 +27,37 @@ export function MapFooter({ bottomInset, onReloadBasemap, children }: MapFooterP
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <Animated.View style={[styles.footer, INSET_TRANSITION, { bottom: bottomInset }]}>
-      <View style={styles.notices}>
-        {onReloadBasemap && (
-          <Button
-            label={t('routeMap.reloadBasemap')}
-            icon="refresh"
-            variant="map"
-            size="small"
-            onPress={onReloadBasemap}
-          />
-        )}
-        <View style={[styles.attribution, { backgroundColor: applyOpacity(colors.surface, 0.88) }]}>
-          <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
-            {t('routeMap.attribution')}
-          </Text>
+    <View style={styles.frame}>
+      <View style={styles.footer}>
+        <View style={styles.notices}>
+          {onReloadBasemap && (
+            <Button
+              label={t('routeMap.reloadBasemap')}
+              icon="refresh"
+              variant="map"
+              size="small"
+              onPress={onReloadBasemap}
+            />
+          )}
+          <View
+            style={[styles.attribution, { backgroundColor: applyOpacity(colors.surface, 0.88) }]}
+          >
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.2}>
+              {t('routeMap.attribution')}
+            </Text>
+          </View>
         </View>
+        {children}
       </View>
-      {children}
-    </Animated.View>
+      <Animated.View style={[styles.inset, INSET_TRANSITION, { height: bottomInset }]} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { position: 'absolute', bottom: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  inset: { pointerEvents: 'none' },
   footer: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: spacing.sm,

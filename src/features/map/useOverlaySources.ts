@@ -29,6 +29,7 @@ import {
   serializeLocation,
   serializeRouteEnds,
 } from './overlays/pointMarkers';
+import { useNewStopScale } from './useNewStopScale';
 import { useSerializedBatches } from './useSerializedBatches';
 
 export const PLACES_SOURCE_ID = 'places';
@@ -62,13 +63,7 @@ export function useOverlaySources(overlays: MapOverlays, location: Coordinate | 
       layers: layers.route,
       hitSlop: editing ? 12 : undefined,
     }),
-    useSource({
-      id: PLACES_SOURCE_ID,
-      data: useMemo(() => serializePlaces(places ?? []), [places]),
-      layers: layers.places,
-      options: PLACE_SOURCE_OPTIONS,
-      hitSlop: 9,
-    }),
+    // Below the places, because a finish flag over a cluster would hide digits of its count.
     useSource({
       id: 'route-points',
       data: useMemo(
@@ -77,6 +72,13 @@ export function useOverlaySources(overlays: MapOverlays, location: Coordinate | 
       ),
       layers: layers.routePoints,
       hitSlop: editing ? 16 : undefined,
+    }),
+    useSource({
+      id: PLACES_SOURCE_ID,
+      data: useMemo(() => serializePlaces(places ?? []), [places]),
+      layers: layers.places,
+      options: PLACE_SOURCE_OPTIONS,
+      hitSlop: 9,
     }),
     usePinSource(overlays, theme),
     useSource({
@@ -126,15 +128,17 @@ function useCorridorSource({ corridor }: MapOverlays, theme: Theme): MapSource {
 
 function usePinSource(overlays: MapOverlays, theme: Theme): MapSource {
   const { stops, selectedStopId, selectedPlace, editing } = overlays;
+  const { newStopId, newStopScale } = useNewStopScale(stops);
   const data = useMemo(() => {
     const pins = (stops ?? []).map((stop, index) => {
-      const scale = stop.id === selectedStopId ? SELECTED_PIN_SCALE : 1;
+      const fullScale = stop.id === selectedStopId ? SELECTED_PIN_SCALE : 1;
+      const scale = stop.id === newStopId ? fullScale * newStopScale : fullScale;
       return buildStopPin(stop, { stopNumber: index + 1, scale }, theme);
     });
     if (selectedPlace) pins.push(buildSelectedPlacePin(selectedPlace.place, theme));
     // The selected pin is the largest, so this draws it last.
     return serializePins(pins.sort((first, second) => first.scale - second.scale));
-  }, [stops, selectedStopId, selectedPlace, theme]);
+  }, [stops, selectedStopId, selectedPlace, newStopId, newStopScale, theme]);
   // While editing, a press goes through a stop to the via point or the line below it.
   return useSource({ id: 'pins', data, layers: PIN_LAYERS, hitSlop: editing ? undefined : 4 });
 }

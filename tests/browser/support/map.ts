@@ -72,3 +72,15 @@ export async function moveMapCamera(page: Page, center: Coordinate, zoom: number
   );
   await waitUntilMapIdle(page);
 }
+
+/** Zooms in until a place's marker has left its cluster, and presses it. */
+export async function pressPlaceMarker(page: Page, coordinate: Coordinate): Promise<void> {
+  await moveMapCamera(page, coordinate, 17.5);
+  await pressMap(page, coordinate);
+}
+
+export async function getPlaceMarkers(page: Page): Promise<(Coordinate & { placeId: string })[]> {
+  return (await getSourceFeatures(page, 'places'))
+    .filter((feature) => feature.properties?.placeId)
+    .map((feature) => ({ ...getFeatureCoordinate(feature), placeId: feature.properties!.placeId }));
+}

@@ -51,13 +51,13 @@ export function buildLineLayer(id: string, paint: LineLayerSpecification['paint'
   return { id, type: 'line', layout: { 'line-cap': 'round', 'line-join': 'round' }, paint };
 }
 
-/** Builds a layer of images that are never hidden and never hide the basemap's labels. */
+/** Builds a layer of images that are never hidden. The basemap's labels make room for them. */
 export function buildImageLayer(
   layer: Required<Pick<SymbolLayerSpecification, 'id' | 'filter' | 'layout' | 'paint'>>,
 ): MapLayer {
   return {
     ...layer,
     type: 'symbol',
-    layout: { 'icon-allow-overlap': true, 'icon-ignore-placement': true, ...layer.layout },
+    layout: { 'icon-allow-overlap': true, 'icon-padding': 0, ...layer.layout },
   };
 }

@@ -30,7 +30,9 @@ export function buildRouteLayers({ colors }: Theme): MapLayer[] {
       type: 'symbol',
       layout: {
         'symbol-placement': 'line',
-        'symbol-spacing': 8,
+        'symbol-spacing': 6,
+        // MapLibre's minimum spacing is the image's width scaled by `text-size`, not `icon-size`.
+        'text-size': 1,
         'icon-image': getImageId('circle'),
         'icon-size': getIconSize(3),
         'icon-padding': 0,

@@ -38,7 +38,7 @@ export type MarkerImageName = keyof typeof IMAGE_SOURCES;
 
 /** The prefix keeps these images apart from those in the basemap style's sprite. */
 export function getImageId(name: MarkerImageName): string {
-  return `wayside-${name}`;
+  return `marker-${name}`;
 }
 
 export function getDigitImageName(digit: string): MarkerImageName {
