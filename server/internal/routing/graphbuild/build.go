@@ -49,8 +49,12 @@ func BuildGraph(ctx context.Context, extract osmimport.Extract, options Options)
 	}
 	interpolateStructures(data, elevationsM)
 	summary := Summary{PointCount: data.resolvedNodeCount, PointsWithElevationCount: countKnownElevations(elevationsM)}
+	network, err := buildNetwork(ctx, data, elevationsM)
+	if err != nil {
+		return nil, Summary{}, err
+	}
 
-	graph, err := routing.NewGraph(ctx, buildNetwork(data, elevationsM), func(done, total int64) {
+	graph, err := routing.NewGraph(ctx, network, func(done, total int64) {
 		if options.ReportProgress != nil {
 			options.ReportProgress("Contracting graph", done, total)
 		}

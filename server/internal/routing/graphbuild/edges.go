@@ -1,6 +1,7 @@
 package graphbuild
 
 import (
+	"context"
 	"math"
 
 	"wayside/server/internal/routing"
@@ -21,7 +22,7 @@ type networkBuilder struct {
 }
 
 // buildNetwork splits the ways into edges at junctions and barriers.
-func buildNetwork(data *extractData, elevationsM []float32) *routing.Network {
+func buildNetwork(ctx context.Context, data *extractData, elevationsM []float32) (*routing.Network, error) {
 	builder := networkBuilder{
 		data:        data,
 		elevationsM: elevationsM,
@@ -30,6 +31,9 @@ func buildNetwork(data *extractData, elevationsM []float32) *routing.Network {
 	}
 	isSplitNode := findSplitNodes(data)
 	for _, way := range data.ways {
+		if err := ctx.Err(); err != nil {
+			return nil, err
+		}
 		startIndex := 0
 		for index := 1; index < len(way.nodes); index++ {
 			if isSplitNode[way.nodes[index]] || index == len(way.nodes)-1 {
@@ -38,7 +42,7 @@ func buildNetwork(data *extractData, elevationsM []float32) *routing.Network {
 			}
 		}
 	}
-	return builder.network
+	return builder.network, nil
 }
 
 // findSplitNodes marks the barriers and the nodes that ways reference more than once.

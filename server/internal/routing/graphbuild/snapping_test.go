@@ -94,16 +94,21 @@ func TestPointCentimetresInsideAOnewayEdgeStartsAtTheJunction(t *testing.T) {
 	assert.Equal(t, "AC", imported.traceRoute(bike, "3C"))
 }
 
-func TestClosedWayIsTraversedThroughItsOnlyNode(t *testing.T) {
+var roundabout = asciiMap{
+	drawing: `
+		A-1---B
+		2     |
+		D-----C`,
+	ways: tagsByName{"ABCDA": "highway=residential junction=roundabout"},
+}
+
+func TestHikeTakesTheShorterSideOfAClosedWay(t *testing.T) {
 	t.Parallel()
-	roundabout := asciiMap{
-		drawing: `
-			A-1---B
-			2     |
-			D-----C`,
-		ways: tagsByName{"ABCDA": "highway=residential junction=roundabout"},
-	}
 	checkTraces(t, hike, roundabout, map[string]string{"12": "1A2", "21": "2A1"})
+}
+
+func TestBikeFollowsTheDirectionOfAClosedWay(t *testing.T) {
+	t.Parallel()
 	checkTraces(t, bike, roundabout, map[string]string{"12": "1BCD2", "21": "2A1", "A1": "A1", "2A": "2A"})
 }
 
