@@ -34,13 +34,16 @@ export async function replaceLine(
 
   const slicer = createTimeSlicer();
   const polyline = await measurePolyline(replacement.points, slicer);
-  const violation = checkLength(polyline.lengthM, isPro);
+  // Removing a spur only shortens the line, so it is allowed on a route that is over the limit.
+  const isSpurRemoval = removedStopId !== undefined;
+  const violation = isSpurRemoval ? null : checkLength(polyline.lengthM, isPro);
   if (violation) return { status: 'blocked', violation };
 
   const line: ChangedLine = {
     index: await buildSegmentIndex(polyline, slicer),
     retainedSpans: measureRetainedSpans(replacement.retainedSpans, basePolyline, polyline),
-    isDetourChange: addedStop !== undefined || removedStopId !== undefined,
+    oldLengthM: basePolyline.lengthM,
+    isDetourChange: addedStop !== undefined || isSpurRemoval,
   };
   const getCorridorM = (category: StopCategory) =>
     getSearchedCorridorM(contents.coverage, category) ?? defaultCorridorM;
@@ -59,7 +62,7 @@ export async function replaceLine(
     slicer,
   );
   const places = await projectPlaces(line.index, contents.places, getCorridorM, slicer);
-  const coverage = carryOverCoverage(contents.coverage, line, removedStopId !== undefined);
+  const coverage = carryOverCoverage(contents.coverage, line, isSpurRemoval);
 
   await slicer.yieldIfDue();
   const routeChanges = { ...measureRoute(polyline), activity };

@@ -1,4 +1,5 @@
 import { EQUAL_DISTANCE_TOLERANCE_M } from '@core/geometry';
+import type { Stop } from '@core/models';
 import { deleteStop, insertStops, updateStop } from '@data/repositories/stopRepository';
 import type { SqlConnection } from '@lib/sql';
 
@@ -23,18 +24,22 @@ export function createStopActions(context: RouteActionContext): StopActions {
     async addStop({ place, projection, name }) {
       const session = getSession();
       const { route, polyline } = session.contents;
+      const isSamePass = ({ placeId, distAlongM }: Stop) =>
+        placeId === place.placeId &&
+        Math.abs(distAlongM - projection.distAlongM) < EQUAL_DISTANCE_TOLERANCE_M;
+
       return enqueueMutation(async () => {
         throwIfLineChanged(session, polyline);
-        const existingStop = session.contents.stops.find(
-          ({ placeId, distAlongM }) =>
-            placeId === place.placeId &&
-            Math.abs(distAlongM - projection.distAlongM) < EQUAL_DISTANCE_TOLERANCE_M,
-        );
+        const existingStop = session.contents.stops.find(isSamePass);
         if (existingStop) return existingStop;
 
         const id = services.generateUuid();
         const stop = createStop({ ...place, ...projection, id, routeId: route.id, name });
         await writeStops(session, (connection) => insertStops(connection, [stop]));
+        const supersededStop = Array.from(removedStops.values()).find(
+          (removedStop) => removedStop.routeId === route.id && isSamePass(removedStop),
+        );
+        if (supersededStop) removedStops.delete(supersededStop.id);
         return stop;
       });
     },

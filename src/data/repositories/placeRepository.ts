@@ -64,12 +64,15 @@ export async function replaceProjections(
   await connection.runAsync(`UPDATE PlaceCache SET projectionsJson = '[]' WHERE routeId = ?`, [
     routeId,
   ]);
+  // CROSS JOIN fixes the join order. With UPDATE FROM, SQLite scans the JSON once for each row.
   const statement = `
-    UPDATE PlaceCache SET projectionsJson = entry.value FROM json_each(?2) AS entry
-    WHERE routeId = ?1 AND placeId = entry.key`;
+    REPLACE INTO PlaceCache
+      (routeId, placeId, category, name, lat, lon, hours, fetchedAt, projectionsJson)
+    SELECT routeId, placeId, category, name, lat, lon, hours, fetchedAt, value -> 1
+    FROM json_each(?) CROSS JOIN PlaceCache ON routeId = ? AND placeId = value ->> 0`;
   await runInBatches(connection, statement, places, (batch) => [
+    JSON.stringify(batch.map((place) => [place.placeId, place.projections])),
     routeId,
-    JSON.stringify(Object.fromEntries(batch.map((place) => [place.placeId, place.projections]))),
   ]);
   await connection.runAsync(`DELETE FROM PlaceCache WHERE routeId = ? AND projectionsJson = '[]'`, [
     routeId,
