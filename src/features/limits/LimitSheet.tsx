@@ -33,19 +33,20 @@ export function LimitSheet({ violation, onClose }: LimitSheetProps) {
     router.navigate('/paywall');
   }
 
+  const buttons = exceedsProLimit ? (
+    <Button label={t('common.close')} onPress={onClose} />
+  ) : (
+    <View>
+      <Button label={t('limits.seePlans')} onPress={openPaywall} />
+      <Button label={t('limits.notNow')} variant="text" onPress={onClose} />
+    </View>
+  );
+
   return (
-    <BottomSheet visible={isVisible} onClose={onClose}>
+    <BottomSheet visible={isVisible} onClose={onClose} footer={buttons}>
       {violation?.kind === 'quota' && <QuotaLimit {...violation} />}
       {violation?.kind === 'length' && <LengthLimit {...violation} />}
       {violation?.kind === 'region' && <RegionLimit {...violation} />}
-      {exceedsProLimit ? (
-        <Button label={t('common.close')} onPress={onClose} />
-      ) : (
-        <View>
-          <Button label={t('limits.seePlans')} onPress={openPaywall} />
-          <Button label={t('limits.notNow')} variant="text" onPress={onClose} />
-        </View>
-      )}
     </BottomSheet>
   );
 }

@@ -15,8 +15,9 @@ export function AppHeader({ children }: { children: ReactNode }) {
       <ContourTexture
         centerXRatio={0.82}
         centerY={insets.top + 4}
-        radius={250}
-        step={11}
+        radius={225}
+        step={12}
+        opacity={0.26}
         seed={2.2}
         faded
       />

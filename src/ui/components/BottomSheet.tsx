@@ -1,9 +1,10 @@
 import GorhomBottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { use, useEffect, useRef, useState } from 'react';
+import { type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EASE_OUT } from '../motion';
+import { useTheme } from '../theme';
 import { durationsMs, spacing } from '../tokens';
 import { IsOverlayOpenContext, Overlay, type OverlayProps } from './Overlay';
 import { SheetBackground, SheetHandle, useBottomPadding } from './SheetSurface';
@@ -11,24 +12,31 @@ import { SnackbarAnchor } from './SnackbarAnchor';
 
 const ANIMATION_CONFIG = { duration: durationsMs.sheet, easing: EASE_OUT };
 
+interface BottomSheetProps extends OverlayProps {
+  /** Buttons and banners that stay in view while `children` scroll. */
+  footer?: ReactNode;
+}
+
 /**
  * A modal sheet as high as its content, which scrolls when it does not fit and stays above the
  * keyboard. `children` get the screen margin and are `spacing.lg` apart.
  */
-export function BottomSheet({ visible, onClose, children }: OverlayProps) {
+export function BottomSheet({ visible, ...props }: BottomSheetProps) {
   return (
-    <Overlay visible={visible} onClose={onClose}>
-      <DraggableSheet onClose={onClose}>{children}</DraggableSheet>
+    <Overlay visible={visible} onClose={props.onClose}>
+      <DraggableSheet {...props} />
     </Overlay>
   );
 }
 
-function DraggableSheet({ onClose, children }: Omit<OverlayProps, 'visible'>) {
+function DraggableSheet({ onClose, children, footer }: Omit<BottomSheetProps, 'visible'>) {
+  const { colors } = useTheme();
   const isOpen = use(IsOverlayOpenContext);
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const sheetRef = useRef<GorhomBottomSheet>(null);
   const [swipeCount, setSwipeCount] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
 
   // A sheet that was swiped away returns when its parent refuses the request to close.
   useEffect(() => {
@@ -56,16 +64,35 @@ function DraggableSheet({ onClose, children }: Omit<OverlayProps, 'visible'>) {
       topInset={insets.top + spacing.sm}
       onClose={handleClosed}
     >
+      {/* The sheet takes the height of the scroll content, so that includes the footer's area. */}
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View role="dialog" style={[styles.content, { paddingBottom }]}>
+        <View
+          role="dialog"
+          style={[
+            styles.content,
+            { paddingBottom: footer ? footerHeight + spacing.sm : paddingBottom },
+          ]}
+        >
           {isOpen && <SnackbarAnchor />}
           {children}
         </View>
       </BottomSheetScrollView>
+      {footer && (
+        <View
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[
+            styles.footer,
+            { marginTop: -footerHeight, paddingBottom, backgroundColor: colors.surface },
+          ]}
+        >
+          {footer}
+        </View>
+      )}
     </GorhomBottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+  footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 });

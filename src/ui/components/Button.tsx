@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
   regular: { minHeight: sizes.button, gap: spacing.sm, paddingHorizontal: spacing.xl },
   small: { minHeight: sizes.chip, gap: 6, paddingHorizontal: spacing.md },
   floating: { boxShadow: FLOATING_SHADOW },
-  inRow: { flexGrow: 1, minWidth: '40%', maxWidth: '100%', paddingHorizontal: spacing.md },
+  inRow: { flexGrow: 1, minWidth: '44%', maxWidth: '100%', paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -37,7 +37,7 @@ export function ErrorSheet({
   }, [visible]);
 
   return (
-    <BottomSheet visible={visible} onClose={onClose}>
+    <BottomSheet visible={visible} onClose={onClose} footer={<Button {...action} />}>
       <View style={styles.header}>
         <IconTile icon={icon} tone="error" />
         <SheetCloseButton onPress={onClose} />
@@ -49,7 +49,6 @@ export function ErrorSheet({
         <Text color="textSecondary">{message}</Text>
       </View>
       {children}
-      <Button {...action} style={styles.button} />
     </BottomSheet>
   );
 }
@@ -57,5 +56,4 @@ export function ErrorSheet({
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', justifyContent: 'space-between', marginTop: spacing.xs },
   text: { gap: spacing.xs },
-  button: { marginTop: spacing.sm },
 });

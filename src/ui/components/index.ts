@@ -30,6 +30,7 @@ export { IconLabel } from './IconLabel';
 export { IconTile } from './IconTile';
 export { ListRow } from './ListRow';
 export { CategoryIcon, FinishMarker, StartMarker, StopNumber } from './markers';
+export { Note } from './Note';
 export { OptionCard, RadioIndicator } from './OptionCard';
 export { IsOverlayOpenContext, Overlay, OverlayProvider } from './Overlay';
 export { ProgressBar } from './ProgressBar';

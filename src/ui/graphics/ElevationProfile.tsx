@@ -23,14 +23,18 @@ import { useTheme } from '../theme';
 import { spacing, typography } from '../tokens';
 import { useLayoutWidth } from '../useLayoutWidth';
 import { DistanceAxis } from './DistanceAxis';
-import { getElevationDomain, layOutStopMarkers, STOP_BADGE_SIZE } from './profileLayout';
-import { CHART_GUTTER_WIDTH, createDistanceScale, getTicks } from './scales';
+import {
+  getElevationDomain,
+  getElevationTicks,
+  layOutStopMarkers,
+  STOP_BADGE_SIZE,
+} from './profileLayout';
+import { CHART_GUTTER_WIDTH, createDistanceScale } from './scales';
 import { buildSvgPath } from './svgPath';
 
 const BADGE_OFFSET = STOP_BADGE_SIZE + spacing.sm;
 const LABEL_HEIGHT = typography.caption.lineHeight;
 const FLAT_LINE_RATIO = 0.3;
-const MAX_TICK_COUNT = 2;
 
 interface ElevationProfileProps {
   /** A few hundred points by ascending `distAlongM`. The last one is the end of the route. */
@@ -79,10 +83,7 @@ export const ElevationProfile = memo(function ElevationProfile({
     linePoints,
   );
   const { heightUnitM } = UNIT_SYSTEMS[units];
-  const ticks =
-    domain && showElevationLabels
-      ? getTicks({ min: domain.min / heightUnitM, max: domain.max / heightUnitM }, MAX_TICK_COUNT)
-      : [];
+  const ticks = domain && showElevationLabels ? getElevationTicks(domain, heightUnitM) : [];
   const gridLines = ticks.map((tick) => ({ tick, y: getY(tick * heightUnitM) }));
 
   return (

@@ -50,9 +50,11 @@ function buildWavePath(extrema: readonly Point[]): string {
 export function ProIllustration() {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const amplitude = Math.min(MAX_AMPLITUDE, 2 * (height - MIN_HEIGHT) + ICON_SIZE);
+  // Raised, because the lowest icon would otherwise touch the text below the illustration.
+  const centerY = height / 2 - ICON_SIZE / 2;
   const scalePoint = ({ x, y }: Point, offset = 0) => ({
     x: x * width,
-    y: height / 2 + y * amplitude + offset,
+    y: centerY + y * amplitude + offset,
   });
 
   return (

@@ -1,6 +1,6 @@
 import type { MeasuredPoint } from '@core/models';
 
-import { getRange, type Range } from './scales';
+import { getRange, getTicks, type Range } from './scales';
 import type { Point } from './svgPath';
 
 export const STOP_BADGE_SIZE = 20;
@@ -8,6 +8,8 @@ export const STOP_BADGE_SIZE = 20;
 // A smaller range would draw elevation noise on a flat route as hills.
 const MIN_ELEVATION_RANGE_M = 60;
 const BASELINE_MARGIN_RATIO = 0.18;
+// A tick may lie this far above the domain, so that a summit of 1,980 m gets the label 2,000.
+const TICK_MARGIN_RATIO = 0.08;
 
 /** Returns the elevations at the bottom and at the top of the chart, or null without elevation. */
 export function getElevationDomain(samples: readonly MeasuredPoint[]): Range | null {
@@ -16,6 +18,13 @@ export function getElevationDomain(samples: readonly MeasuredPoint[]): Range | n
   const { min, max } = getRange(elevations);
   const rangeM = Math.max(max - min, MIN_ELEVATION_RANGE_M);
   return { min: min - rangeM * BASELINE_MARGIN_RATIO, max: min + rangeM };
+}
+
+/** Returns a low and a high round elevation, in the unit that is `heightUnitM` long. */
+export function getElevationTicks({ min, max }: Range, heightUnitM: number): number[] {
+  const extendedMax = max + (max - min) * TICK_MARGIN_RATIO;
+  const ticks = getTicks({ min: min / heightUnitM, max: extendedMax / heightUnitM }, 3);
+  return ticks.filter((_, index) => index === 0 || index === ticks.length - 1);
 }
 
 /** Returns y at `x` on the line through `points`, which ascend by x. */
