@@ -210,7 +210,9 @@ func TestFetchRefusesAnOversizedFileBeforeItsEnd(t *testing.T) {
 		"unknown length": func(response http.ResponseWriter, _ *http.Request) { writeUntilClosed(response) },
 		"compressed": func(response http.ResponseWriter, _ *http.Request) {
 			response.Header().Set("Content-Encoding", "gzip")
-			writeUntilClosed(gzip.NewWriter(response))
+			if compressor, err := gzip.NewWriterLevel(response, gzip.BestSpeed); assert.NoError(t, err) {
+				writeUntilClosed(compressor)
+			}
 		},
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -45,10 +45,12 @@ func ImportExtract(ctx context.Context, store *storage.Store, options Options, p
 		return Summary{}, fmt.Errorf("%w: %s", ErrEmptyExtract, options.ExtractPath)
 	}
 
-	bars.startStage("Writing to MySQL", unknownTotal)
+	const writeStage = "Writing to MySQL"
+	bars.reportProgress(writeStage, 0, 1)
 	if err := store.ReplaceDatasets(ctx, data); err != nil {
 		return Summary{}, err
 	}
+	bars.reportProgress(writeStage, 1, 1)
 	summary.Duration = time.Since(startTime)
 	return summary, nil
 }

@@ -8,9 +8,6 @@ import (
 	"github.com/schollz/progressbar/v3"
 )
 
-// unknownTotal draws a spinner instead of a bar.
-const unknownTotal = -1
-
 // progressBars draws one line for each stage of an import.
 type progressBars struct {
 	output io.Writer
