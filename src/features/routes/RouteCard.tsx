@@ -144,6 +144,6 @@ const styles = StyleSheet.create({
   stops: { flexDirection: 'row', alignItems: 'center', minHeight: 26 },
   categoryIcon: { marginLeft: -2, marginRight: -spacing.xs },
   stopCount: { marginLeft: spacing.sm },
-  profile: { paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
+  profile: { marginTop: -spacing.xs, paddingHorizontal: spacing.xs, paddingBottom: spacing.xs },
   menuButton: { position: 'absolute', top: 0, right: -2 },
 });

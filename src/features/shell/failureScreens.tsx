@@ -27,7 +27,8 @@ function FailureScreen({ icon, tone = 'error', ...props }: FailureScreenProps) {
         centerXRatio={0.5}
         centerY={ILLUSTRATION_HEIGHT / 2}
         radius={ILLUSTRATION_HEIGHT / 2}
-        opacity={0.45}
+        seed={2.2}
+        opacity={0.4}
         faded
       />
       <IconTile icon={icon} tone={tone} size={72} />

@@ -5,7 +5,7 @@ import { useTheme } from '../theme';
 import { radii } from '../tokens';
 
 const PULSE_ANIMATION = {
-  animationName: { to: { opacity: 0.45 } },
+  animationName: { to: { opacity: 0.55 } },
   animationDuration: 800,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
