@@ -1,4 +1,4 @@
-import { type DetourPlan, planDetour } from '@core/editing/planDetour';
+import { type DetourPlan, type DetourResult, planDetour } from '@core/editing/planDetour';
 import { canRemoveSpur, removeSpur } from '@core/editing/spur';
 import { ApiError, type Place, PROFILE_BY_ACTIVITY, type Projection } from '@core/models';
 
@@ -9,12 +9,12 @@ import type { Stores } from './stores';
 /** The status of every response for which the server found no path. */
 const NO_PATH_STATUS = 422;
 
-/** Plans a detour from the open route. Resolves to null when no path leads to the place. */
+/** Plans a detour from the open route. */
 export async function requestDetourPlan(
   { api, openRoute, search }: Stores,
   pass: { place: Place; projection: Projection },
   signal: AbortSignal,
-): Promise<DetourPlan | null> {
+): Promise<DetourResult> {
   const { route, status, viaPoints, getSegmentIndex } = openRoute.getState();
   if (!route) throw new StaleDataError(`status must be ready, got ${status}`);
   const profile = PROFILE_BY_ACTIVITY[route.activity];
@@ -28,7 +28,9 @@ export async function requestDetourPlan(
     });
   } catch (error) {
     const failure = error instanceof ApiError ? error.failure : null;
-    if (failure?.kind === 'response' && failure.status === NO_PATH_STATUS) return null;
+    if (failure?.kind === 'response' && failure.status === NO_PATH_STATUS) {
+      return { status: 'noPath' };
+    }
     throw error;
   }
 }

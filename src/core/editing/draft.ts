@@ -1,7 +1,9 @@
-import { getPoint, type SegmentIndex } from '@core/geometry';
+import { getPoint, measureDistanceM, type SegmentIndex } from '@core/geometry';
 import type { Coordinate, Profile, ViaPoint } from '@core/models';
 
 import { getLegEnd, getLegStart, isResolved, type Leg, type ResolvedLeg } from './leg';
+
+const LOOP_TOLERANCE_M = 10;
 
 /** Where the user put a via point. `getViaCoordinate` gives its position on the line. */
 export interface ViaTarget extends Coordinate {
@@ -52,4 +54,10 @@ export function getViaCoordinate({ targets, legs }: Draft, viaIndex: number): Co
   const legAfter = legs[viaIndex];
   if (isResolved(legAfter) && isViaPointAtLegStart(legs, viaIndex)) return getLegStart(legAfter);
   return isResolved(legBefore) ? getLegEnd(legBefore) : getPoint(targets, viaIndex);
+}
+
+/** Returns whether `draft`, which must have a start, finishes there. */
+export function isLoop(draft: Draft): boolean {
+  const finish = getViaCoordinate(draft, draft.legs.length);
+  return measureDistanceM(getViaCoordinate(draft, 0), finish) < LOOP_TOLERANCE_M;
 }

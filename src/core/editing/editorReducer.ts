@@ -30,6 +30,7 @@ export type EditorAction =
   | { type: 'clear' }
   | { type: 'undo' }
   | { type: 'select'; viaIndex: number | null }
+  | { type: 'dismissFailure' }
   | { type: 'resolveLeg'; leg: PendingLeg; source: SegmentIndex }
   | { type: 'rejectLeg'; leg: PendingLeg; error: unknown };
 
@@ -61,6 +62,8 @@ export function reduceEditor(state: EditorState, action: EditorAction): EditorSt
       return restoreDraft(state, state.undoStack.length - 1);
     case 'select':
       return { ...state, selectedIndex: action.viaIndex };
+    case 'dismissFailure':
+      return { ...state, failure: null };
     case 'resolveLeg':
       return resolveLeg(state, action.leg, action.source);
     case 'rejectLeg':

@@ -1,7 +1,14 @@
-import { applyAction, buildPoint, drawRoute, openImportedTrack } from '@tests/support/editing';
+import {
+  applyAction,
+  buildPoint,
+  buildSource,
+  drawRoute,
+  openImportedTrack,
+} from '@tests/support/editing';
 
 import { createEmptyDraft } from './draft';
 import { getLastResolvedDraft, reduceEditor } from './editorReducer';
+import { createRoutedLeg } from './leg';
 import { findNearestLegPoint, getLegMidpoints, summarizeDraft } from './measureDraft';
 
 const CORNER_POINTS = [buildPoint(0), buildPoint(2000), buildPoint(2000, 1000)];
@@ -20,6 +27,20 @@ describe('summarizeDraft', () => {
     );
 
     expect(actual?.ascentM).toBeCloseTo(800);
+  });
+
+  it('counts a climb whose legs each rise less than the noise threshold', async () => {
+    const points = [0, 1, 2, 3, 4].map((index) => buildPoint(index * 200, 0, index * 6));
+    const sources = await Promise.all(
+      [0, 1, 2, 3].map((index) => buildSource(points.slice(index, index + 2))),
+    );
+
+    const actual = summarizeDraft({
+      ...createEmptyDraft('hike'),
+      legs: sources.map(createRoutedLeg),
+    });
+
+    expect(actual?.ascentM).toBe(24);
   });
 
   it('has no ascent without elevation', async () => {

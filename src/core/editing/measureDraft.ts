@@ -5,6 +5,7 @@ import {
   measureDistanceM,
   projectOntoSpan,
 } from '@core/geometry';
+import { ELEVATION_NOISE_M } from '@core/geometry/elevation';
 import type { Coordinate, MeasuredPoint } from '@core/models';
 
 import type { Draft, ResolvedDraft } from './draft';
@@ -29,17 +30,36 @@ export function summarizeDraft(draft: ResolvedDraft): DraftSummary | null {
   if (draft.legs.length === 0) return null;
   const measured = measureSlices(draft.legs.flatMap((leg) => leg.slices));
 
-  let ascentM: number | null = null;
-  for (const { slice, interval } of measured.measuredSlices) {
-    const { polyline } = slice.source;
-    if (polyline.elevation) ascentM = (ascentM ?? 0) + measureClimb(polyline, interval).ascentM;
-  }
-
+  const ascentM = sumAscentM(measured.measuredSlices);
   const samples = Array.from({ length: ELEVATION_SAMPLE_COUNT }, (_, index) => {
     const distAlongM = measured.lengthM * (index / (ELEVATION_SAMPLE_COUNT - 1));
     return { ...getPointAlongSlices(measured, distAlongM), distAlongM };
   });
   return { lengthM: measured.lengthM, ascentM, samples: bridgeMissingElevations(samples) };
+}
+
+/**
+ * The noise filter leaves a few metres of each slice uncounted. They carry over to the next slice,
+ * so that a gentle climb in many short legs still counts.
+ */
+function sumAscentM(measuredSlices: readonly MeasuredSlice[]): number | null {
+  let ascentM: number | null = null;
+  let uncountedM = 0;
+  for (const { slice, interval } of measuredSlices) {
+    const { polyline } = slice.source;
+    const startElevationM = getPointAtDistance(polyline, interval.startM).ele;
+    const endElevationM = getPointAtDistance(polyline, interval.endM).ele;
+    if (startElevationM === null || endElevationM === null) continue;
+
+    const climb = measureClimb(polyline, interval);
+    ascentM = (ascentM ?? 0) + climb.ascentM;
+    uncountedM += endElevationM - startElevationM - (climb.ascentM - climb.descentM);
+    if (Math.abs(uncountedM) >= ELEVATION_NOISE_M) {
+      ascentM += Math.max(uncountedM, 0);
+      uncountedM = 0;
+    }
+  }
+  return ascentM;
 }
 
 /** Drops inner samples without elevation, so that the profile interpolates across them. */

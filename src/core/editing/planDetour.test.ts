@@ -11,7 +11,7 @@ import {
 } from '@tests/support/editing';
 import { buildPlace, buildStop, buildStraightPolyline } from '@tests/support/fixtures';
 
-import { type DetourInput, type DetourPlan, planDetour } from './planDetour';
+import { type DetourInput, type DetourPlan, type DetourResult, planDetour } from './planDetour';
 import { canRemoveSpur, removeSpur, type RouteLine } from './spur';
 
 const PARAMETERS = { seed: 20270109, numRuns: 200 };
@@ -25,11 +25,11 @@ async function findStraightPath(points: readonly Coordinate[]): Promise<RoutePoi
   return points.map(({ lat, lon }) => ({ lat, lon, ele: 100 }));
 }
 
-async function planDetourTo(
+async function findDetourTo(
   coordinate: Coordinate,
   line: RouteLine,
   overrides: Partial<DetourInput> = {},
-): Promise<DetourPlan | null> {
+): Promise<DetourResult> {
   const index = await buildSource(line.points);
   return planDetour({
     index,
@@ -40,6 +40,16 @@ async function planDetourTo(
     findPath: findStraightPath,
     ...overrides,
   });
+}
+
+async function planDetourTo(...args: Parameters<typeof findDetourTo>): Promise<DetourPlan | null> {
+  const result = await findDetourTo(...args);
+  return result.status === 'planned' ? result.plan : null;
+}
+
+/** Returns a `findPath` whose paths end `pathEndEastM` from the track. */
+function createShortPathFinder(pathEndEastM: number): DetourInput['findPath'] {
+  return (points) => findStraightPath(points.with(1, buildPoint(3050, pathEndEastM)));
 }
 
 describe('planDetour', () => {
@@ -72,32 +82,47 @@ describe('planDetour', () => {
   it('finds no detour when the path never touches the track', async () => {
     const findPath = async () => [buildPoint(3050, 200), PLACE_POINT];
 
-    expect(await planDetourTo(PLACE_POINT, buildLine(), { findPath })).toBeNull();
+    const actual = await findDetourTo(PLACE_POINT, buildLine(), { findPath });
+
+    expect(actual).toEqual({ status: 'noPath' });
+  });
+
+  it('finds no detour when no path gets nearer to the place than the track', async () => {
+    const findPath = createShortPathFinder(10);
+
+    const actual = await findDetourTo(PLACE_POINT, buildLine(), { findPath });
+
+    expect(actual).toEqual({ status: 'noPath' });
+  });
+
+  it('needs no detour for a place beside the track', async () => {
+    expect(await findDetourTo(buildPoint(3050, 20), buildLine())).toEqual({ status: 'onRoute' });
   });
 
   it.each([
     { pathEndEastM: 751, expected: null },
     { pathEndEastM: 749, expected: expect.closeTo(51, 0) },
   ])('measures what remains of a path of $pathEndEastM m', async ({ pathEndEastM, expected }) => {
-    const path = [buildPoint(3050), buildPoint(3050, pathEndEastM), buildPoint(3050)];
+    const findPath = createShortPathFinder(pathEndEastM);
 
-    const actual = await planDetourTo(PLACE_POINT, buildLine(), { findPath: async () => path });
+    const actual = await planDetourTo(PLACE_POINT, buildLine(), { findPath });
 
     expect(actual?.remainingDistanceM).toEqual(expected);
   });
 
   it('adds no straight line from the end of the path to the place', async () => {
-    const path = [buildPoint(3050), buildPoint(3050, 600), buildPoint(3050)];
+    const findPath = createShortPathFinder(600);
 
-    const actual = await planDetourTo(PLACE_POINT, buildLine(), { findPath: async () => path });
+    const actual = await planDetourTo(PLACE_POINT, buildLine(), { findPath });
 
     expect(actual?.extraDistanceM).toBeCloseTo(1200, 0);
   });
 
   it('measures the extra ascent', async () => {
     const path = [buildPoint(3050), buildPoint(3050, 800, 160), buildPoint(3050)];
+    const findPath = async (points: readonly Coordinate[]) => path.slice(0, points.length);
 
-    const actual = await planDetourTo(PLACE_POINT, buildLine(), { findPath: async () => path });
+    const actual = await planDetourTo(PLACE_POINT, buildLine(), { findPath });
 
     expect(actual?.extraAscentM).toBe(60);
   });
@@ -147,7 +172,9 @@ describe('for any track', () => {
 
   it('leaves every point outside the detour identical', async () => {
     const property = fc.asyncProperty(lineArbitrary, placeArbitrary, async (line, place) => {
-      const { change, span } = (await planDetourTo(place, line))!;
+      const plan = await planDetourTo(place, line);
+      fc.pre(plan !== null);
+      const { change, span } = plan;
 
       const actualPoints = change.points.filter(
         (_, index) => index < span.startIndex || index > span.endIndex,
@@ -171,7 +198,8 @@ describe('for any track', () => {
         let line = expected;
         const plans: { plan: DetourPlan; rank: number }[] = [];
         for (const { place, rank } of detours) {
-          const plan = (await planDetourTo(place, line))!;
+          const plan = await planDetourTo(place, line);
+          if (!plan) continue;
           plans.push({ plan, rank });
           line = plan.change;
         }

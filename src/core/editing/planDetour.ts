@@ -50,20 +50,32 @@ export interface DetourPlan {
   remainingDistanceM: number | null;
 }
 
-/** Plans an out-and-back spur to a place. Resolves to null when no path leaves the track there. */
-export async function planDetour(input: DetourInput): Promise<DetourPlan | null> {
+export type DetourResult =
+  | { status: 'planned'; plan: DetourPlan }
+  /** The track itself reaches the place. */
+  | { status: 'onRoute' }
+  /** No path leads from the track towards the place. */
+  | { status: 'noPath' };
+
+/** Plans an out-and-back spur to a place. Rejects when `findPath` rejects. */
+export async function planDetour(input: DetourInput): Promise<DetourResult> {
   const { index, viaPoints, place, projection, findPath } = input;
   const { polyline } = index;
   const slicer = createTimeSlicer();
 
   const approach = await findPath([getPointAtDistance(polyline, projection.distAlongM), place]);
   const branch = await findBranch(index, findPassSpan(input), approach, slicer);
-  if (!branch) return null;
+  if (!branch) return { status: 'noPath' };
+
+  const pathEnd = getPoint(approach, approach.length - 1);
+  const remainingDistanceM = measureDistanceM(pathEnd, place);
+  const reachesPlace = remainingDistanceM <= ARRIVAL_TOLERANCE_M;
+  if (branch.point === pathEnd) return { status: reachesPlace ? 'onRoute' : 'noPath' };
 
   const path = await findPath([branch.point, place, branch.point]);
   const junction = getPointAtDistance(polyline, branch.distAlongM);
   const spurPoints = [junction, ...path, junction];
-  const turnaroundIndex = 1 + findNearestIndex(path, place);
+  const turnaroundIndex = 1 + findNearestIndex(path, pathEnd);
   const { change, span } = insertSpur(
     { points: polyline.points, viaPoints },
     {
@@ -75,8 +87,7 @@ export async function planDetour(input: DetourInput): Promise<DetourPlan | null>
   );
 
   const { lengthM, ascentM } = await measurePolyline(change.points, slicer);
-  const remainingDistanceM = measureDistanceM(getPoint(spurPoints, turnaroundIndex), place);
-  return {
+  const plan = {
     place,
     basePolyline: polyline,
     change,
@@ -85,8 +96,9 @@ export async function planDetour(input: DetourInput): Promise<DetourPlan | null>
     lengthM,
     extraDistanceM: Math.max(lengthM - polyline.lengthM, 0),
     extraAscentM: ascentM === null ? null : Math.max(ascentM - (polyline.ascentM ?? 0), 0),
-    remainingDistanceM: remainingDistanceM > ARRIVAL_TOLERANCE_M ? remainingDistanceM : null,
+    remainingDistanceM: reachesPlace ? null : remainingDistanceM,
   };
+  return { status: 'planned', plan };
 }
 
 /** Returns the contiguous span around `projection` that has the place inside its corridor. */

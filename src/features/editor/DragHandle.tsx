@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
@@ -30,6 +30,10 @@ export function DragHandle({ isDragging, onDrag, onDrop }: DragHandleProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const touchStartRef = useRef<ScreenPoint>({ x: 0, y: 0 });
+
+  // A failed request can remove the selected point in the middle of a drag.
+  const cancelDrag = useEffectEvent(() => onDrag(null));
+  useEffect(() => () => cancelDrag(), []);
 
   function getTranslation({ nativeEvent }: GestureResponderEvent): ScreenPoint | null {
     const x = nativeEvent.pageX - touchStartRef.current.x;

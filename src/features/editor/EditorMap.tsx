@@ -10,7 +10,7 @@ import { MapAnchor } from '@features/map/MapAnchor';
 import { MapCanvas, type MapCanvasHandle } from '@features/map/MapCanvas';
 import { MapLabel } from '@features/map/MapLabel';
 import type { MapPress } from '@features/map/mapOverlays';
-import { Button } from '@ui/components';
+import { Button, FinishMarker } from '@ui/components';
 import { playHaptic } from '@ui/haptics';
 import { sizes, spacing } from '@ui/tokens';
 
@@ -18,6 +18,8 @@ import { DragHandle } from './DragHandle';
 import { PointActions } from './PointActions';
 import type { Editor } from './useEditor';
 import { useEditorOverlays } from './useEditorOverlays';
+
+const PROPOSED_FINISH_SIZE = 26;
 
 export type EditorMode = 'draw' | 'edit';
 
@@ -119,6 +121,11 @@ export function EditorMap({
       {loneStart && !selectedPoint && (
         <MapAnchor coordinate={loneStart} placement="above" offset={spacing.xl}>
           <MapLabel text={t('editor.start')} />
+        </MapAnchor>
+      )}
+      {proposedFinish && (
+        <MapAnchor coordinate={proposedFinish}>
+          <FinishMarker bordered size={PROPOSED_FINISH_SIZE} />
         </MapAnchor>
       )}
       {selectedPoint && (

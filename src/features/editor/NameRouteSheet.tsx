@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { DraftSummary } from '@core/editing/measureDraft';
 import { MAX_NAME_LENGTH, type Profile } from '@core/models';
@@ -12,12 +11,12 @@ import {
   Banner,
   BottomSheet,
   Button,
-  IconLabel,
+  Note,
   RouteThumbnail,
   SheetHeader,
   TextField,
 } from '@ui/components';
-import { sizes, spacing } from '@ui/tokens';
+import { sizes } from '@ui/tokens';
 
 import type { RouteSave } from './useRouteSave';
 
@@ -52,8 +51,21 @@ export function NameRouteSheet({
     if (!isNameMissing) onSave(name);
   }
 
+  const footer = (
+    <>
+      {save.errorMessage && <Banner tone="error" message={save.errorMessage} />}
+      <Button
+        label={t('editor.saveSheet.confirm')}
+        disabled={isNameMissing}
+        loading={save.isSaving}
+        onPress={submitName}
+      />
+      <QuotaNote />
+    </>
+  );
+
   return (
-    <BottomSheet visible={visible} onClose={onClose}>
+    <BottomSheet visible={visible} onClose={onClose} footer={footer}>
       <SheetHeader
         title={t('editor.saveSheet.title')}
         subtitle={`${getActivityName(profile)} · ${formatDistance(summary.lengthM)}`}
@@ -70,21 +82,7 @@ export function NameRouteSheet({
         returnKeyType="done"
         onSubmitEditing={submitName}
       />
-      {setsHomeRegion && <IconLabel icon="earth">{t('import.notes.homeRegion')}</IconLabel>}
-      {save.errorMessage && <Banner tone="error" message={save.errorMessage} />}
-      <View style={styles.footer}>
-        <Button
-          label={t('editor.saveSheet.confirm')}
-          disabled={isNameMissing}
-          loading={save.isSaving}
-          onPress={submitName}
-        />
-        <QuotaNote />
-      </View>
+      {setsHomeRegion && <Note icon="earth">{t('import.notes.homeRegion')}</Note>}
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: spacing.sm },
-});

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { isLoop } from '@core/editing/draft';
 import { canDeleteViaPoint } from '@core/editing/draftChanges';
 import type { EditorAction } from '@core/editing/editorReducer';
 import type { Coordinate } from '@core/models';
@@ -23,7 +24,7 @@ export function PointActions({ editor, coordinate, topInset, onAction }: PointAc
   const { t } = useTranslation();
   const { draft, selectedIndex, dispatch } = editor;
   const canDelete = selectedIndex !== null && canDeleteViaPoint(draft, selectedIndex);
-  const canFinish = draft.legs.length > 0 && (selectedIndex === null || selectedIndex === 0);
+  const canFinish = selectedIndex === null || (selectedIndex === 0 && !isLoop(draft));
   if (!canDelete && !canFinish) return null;
 
   function runAction(action: EditorAction) {

@@ -1,15 +1,16 @@
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
-import { useErrorMessage } from '@features/common/useErrorMessage';
 import type { SaveResult } from '@state/saveResult';
 import { playHaptic } from '@ui/haptics';
+
+import { useFailureMessage } from './useFailureMessage';
 
 export type RouteSave = ReturnType<typeof useRouteSave>;
 
 /** Tracks the progress and the result of saving a route's line. */
 export function useRouteSave() {
-  const getErrorMessage = useErrorMessage();
   const [result, setResult] = useState<SaveResult | { status: 'saving' } | null>(null);
+  const errorMessage = useFailureMessage(result?.status === 'failed' ? result : null);
   // A second tap can arrive before the render that disables the button.
   const isLockedRef = useRef(false);
 
@@ -29,8 +30,8 @@ export function useRouteSave() {
     isSaving: result?.status === 'saving' || result?.status === 'saved',
     savedRouteId: result?.status === 'saved' ? result.routeId : null,
     violation: result?.status === 'blocked' ? result.violation : null,
-    errorMessage: result?.status === 'failed' ? getErrorMessage(result.error) : null,
+    errorMessage,
     runSave,
-    clearResult: useCallback(() => setResult(null), []),
+    clearResult: () => setResult(null),
   };
 }

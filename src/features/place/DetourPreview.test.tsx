@@ -44,11 +44,31 @@ describe('the preview', () => {
 
   it('says where a path ends short of the place', async () => {
     const path = [buildPoint(3050), buildPoint(3050, 600), buildPoint(3050)];
-    await renderPlaceSheet(PLACE, { api: { buildPolyline: () => path } });
+    await renderPlaceSheet(PLACE, {
+      api: { buildPolyline: (points) => path.slice(0, points.length) },
+    });
 
     await pressButton('Add with detour');
 
     expect(screen.getByText('The path ends 200 m from this place')).toBeOnTheScreen();
+  });
+
+  it('gives way to a notice for a place beside the track', async () => {
+    await renderPlaceSheet(buildPlace(offsetCoordinate({ northM: 3050, eastM: 10 })));
+
+    await pressButton('Add with detour');
+
+    expect(screen.getByText('No detour needed')).toBeOnTheScreen();
+  });
+
+  it('withdraws the offline message when the connection returns', async () => {
+    const services = await renderPlaceSheet(PLACE);
+    await setOnline(services, false);
+    await pressButton('Add with detour');
+
+    await setOnline(services, true);
+
+    expect(screen.queryByText(OFFLINE_MESSAGE)).toBeNull();
   });
 
   it('routes a Travel route with the bike profile', async () => {

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Place, Projection } from '@core/models';
-import { LengthWarning } from '@features/editor/LengthWarning';
 import { useStopActions } from '@features/stops/useStopActions';
 import { getCategoryName, getPlaceName } from '@i18n/names';
-import { Banner, Button, ButtonRow, Text } from '@ui/components';
+import { Button, ButtonRow, Text } from '@ui/components';
 
+import { DetourNotice } from './DetourNotice';
 import { type DetourOverlay, DetourPreview } from './DetourPreview';
 import { PassDetails } from './PassDetails';
 import { PlaceSheetLayout } from './PlaceSheetLayout';
@@ -58,8 +58,7 @@ export function PlaceDetails({
       onClose={onClose}
       footer={
         <>
-          {detour.status === 'failed' && <Banner tone="error" message={detour.message} />}
-          {detour.status === 'tooLong' && <LengthWarning lengthM={detour.lengthM} />}
+          <DetourNotice detour={detour} />
           <ButtonRow>
             <Button
               label={t('place.addAsStop')}

@@ -46,7 +46,7 @@ export function PlaceSheetLayout({
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.details}>
         {children}
       </ScrollView>
-      <View style={styles.footer}>{footer}</View>
+      {footer}
     </SheetSurface>
   );
 }
@@ -54,5 +54,4 @@ export function PlaceSheetLayout({
 const styles = StyleSheet.create({
   surface: { flexShrink: 1, paddingTop: 0 },
   details: { gap: spacing.md, paddingVertical: spacing.xs },
-  footer: { gap: spacing.sm },
 });

@@ -21,7 +21,8 @@ export const editorStrings = {
     routing: 'Finding a path…',
   },
   failure: {
-    reverted: 'Your last change was undone.',
+    reverted: 'The change was undone.',
+    dismiss: 'OK',
     startOffPath: 'No path near your start',
     startOffPathDetail: 'Tap it, then drag it to a road or trail.',
   },

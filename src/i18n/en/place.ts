@@ -22,7 +22,10 @@ export const placeStrings = {
     routeLengthChange: 'Route length: from {{oldLength}} to {{newLength}}',
     pathEndsEarly: 'The path ends {{distance}} from this place',
     pathEndsEarlyDetail: 'The detour turns back there.',
-    noPath: 'No path leads from your route to this place. You can still add it as a stop.',
+    noPath: 'No path leads to this place',
+    noPathDetail: 'You can still add it as a stop.',
+    onRoute: 'No detour needed',
+    onRouteDetail: 'Your route already goes past it.',
     added: '{{name}} added with a detour',
   },
   removeDetour: {
