@@ -1,4 +1,8 @@
-import { type StyleSpecification, validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
+import {
+  type LayerSpecification,
+  type StyleSpecification,
+  validateStyleMin,
+} from '@maplibre/maplibre-gl-style-spec';
 import { Camera, GeoJSONSource, Layer } from '@maplibre/maplibre-react-native';
 import { render, screen } from '@testing-library/react-native';
 import type { ComponentProps, PropsWithChildren } from 'react';
@@ -60,7 +64,7 @@ function readMountedStyle(): StyleSpecification {
       ]),
     ),
     layers: sources.flatMap((source) =>
-      source.findAllByType(Layer).map((layer: typeof source) => ({ ...layer.props })),
+      source.findAllByType(Layer).map((layer) => layer.props as LayerSpecification),
     ),
   };
 }

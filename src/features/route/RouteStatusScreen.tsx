@@ -42,7 +42,7 @@ export function RouteStatusContent({ status, onRetry }: Omit<RouteStatusScreenPr
         message={t('routeMap.missing.message')}
       >
         <Button
-          label={t('common.notFound.action')}
+          label={t('common.goToRoutes')}
           onPress={() => router.dismissTo('/')}
           style={styles.action}
         />

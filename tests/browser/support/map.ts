@@ -32,12 +32,14 @@ export async function getSourceFeatures(page: Page, sourceId: string): Promise<F
   return (data as FeatureCollection).features;
 }
 
-/** Returns the properties of the features that a layer draws on screen. */
-export async function getRenderedProperties(page: Page, layerId: string) {
+/** Returns the features that a layer draws on screen. */
+export async function getRenderedFeatures(page: Page, layerId: string): Promise<Feature[]> {
   await waitUntilMapIdle(page);
   return getMapElement(page).evaluate(
     ({ map }: MapElement, id) =>
-      map!.queryRenderedFeatures({ layers: [id] }).map((feature) => feature.properties),
+      map!
+        .queryRenderedFeatures({ layers: [id] })
+        .map(({ type, geometry, properties }) => ({ type, geometry, properties })),
     layerId,
   );
 }
@@ -83,4 +85,14 @@ export async function getPlaceMarkers(page: Page): Promise<(Coordinate & { place
   return (await getSourceFeatures(page, 'places'))
     .filter((feature) => feature.properties?.placeId)
     .map((feature) => ({ ...getFeatureCoordinate(feature), placeId: feature.properties!.placeId }));
+}
+
+export async function getMapZoom(page: Page): Promise<number> {
+  await waitUntilMapIdle(page);
+  return getMapElement(page).evaluate(({ map }: MapElement) => map!.getZoom());
+}
+
+/** Toggles chips in the bar above the map. */
+export async function toggleCategories(page: Page, names: string[]): Promise<void> {
+  for (const name of names) await page.getByRole('checkbox', { name }).first().click();
 }
