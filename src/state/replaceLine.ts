@@ -67,7 +67,7 @@ export async function replaceLine(
   await slicer.yieldIfDue();
   const routeChanges = { ...measureRoute(polyline), activity };
   const saved = await writeRouteEdit(context, routeId, routeChanges, async (connection) => {
-    await writeLine(connection, routeId, replacement);
+    await writeLine(connection, routeId, replacement, basePolyline.points);
     await replaceStops(connection, routeId, stops);
     await replaceProjections(connection, routeId, places);
     await replaceCoverage(connection, routeId, coverage);

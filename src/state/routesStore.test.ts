@@ -7,6 +7,7 @@ import { createStores } from './stores';
 /** Opens a route that has a stop and a cached place, and then goes offline. */
 async function createOfflineStores() {
   const stores = await createStoresWithOpenRoute({ api: { places: [buildPlace()] } });
+  stores.search.getState().setCategories(['water']);
   await stores.search.getState().startSearch();
   await addPlaceAsStop(stores);
   stores.services.network.setOnline(false);

@@ -25,6 +25,16 @@ it('lets a pending timer run once the slice is used up', async () => {
   expect(actualOrder).toEqual(['timer', 'work']);
 });
 
+it('starts one next slice for concurrent callers', () => {
+  const slicer = createTimeSlicer();
+  jest.advanceTimersByTime(SLICE_DURATION_MS);
+
+  void slicer.yieldIfDue();
+  void slicer.yieldIfDue();
+
+  expect(jest.getTimerCount()).toBe(1);
+});
+
 it('covers every index once', async () => {
   const processRange = jest.fn();
 

@@ -29,13 +29,21 @@ export interface TimeSlicer {
 /** Pass one slicer through all the steps of an operation, so that they share its time limit. */
 export function createTimeSlicer(signal?: AbortSignal): TimeSlicer {
   let sliceStartMs = performance.now();
+  // Concurrent callers wait for the same timer, so that they share the next slice too.
+  let nextSlice: Promise<void> | null = null;
+
+  async function startNextSlice(): Promise<void> {
+    await waitForDelay(0, signal);
+    nextSlice = null;
+    sliceStartMs = performance.now();
+  }
 
   const slicer: TimeSlicer = {
     async yieldIfDue() {
       throwIfAborted(signal);
       if (performance.now() - sliceStartMs < SLICE_DURATION_MS) return;
-      await waitForDelay(0, signal);
-      sliceStartMs = performance.now();
+      nextSlice ??= startNextSlice();
+      await nextSlice;
     },
 
     async forEachRange(count, processRange, rangeLength = RANGE_LENGTH) {

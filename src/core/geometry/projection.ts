@@ -6,9 +6,9 @@ import { getPoint } from './points';
 import { convertToVector, EARTH_RADIUS_M, type Vector } from './sphere';
 import {
   buildStripTree,
-  getDeviationM,
+  findEnclosingNode,
   getMiddleIndex,
-  measureDistanceToArcM,
+  measureMinDistanceM,
   measureVectorDistanceM,
   type StripTree,
 } from './stripTree';
@@ -29,11 +29,6 @@ export interface Pass extends Span {
   projection: Projection;
 }
 
-/** A node of the strip tree, with a lower bound of its distance that is exact for a leaf. */
-interface MeasuredNode extends Span {
-  minDistanceM: number;
-}
-
 export async function buildSegmentIndex(
   polyline: MeasuredPolyline,
   slicer: TimeSlicer = createTimeSlicer(),
@@ -51,41 +46,11 @@ export function projectCoordinate(
 }
 
 export function findPasses(index: SegmentIndex, coordinate: Coordinate, corridorM: number): Pass[] {
-  const { tree } = index;
   const target = convertToVector(coordinate);
-  const groups: (Span & { nodes: MeasuredNode[] })[] = [];
-
-  const measurePointM = (pointIndex: number) =>
-    measureVectorDistanceM(target, getPoint(tree.vectors, pointIndex));
-
-  function isInsideCorridor({ startIndex, endIndex }: Span): boolean {
-    const limitM = corridorM - getDeviationM(tree, startIndex, endIndex);
-    return limitM > 0 && measurePointM(startIndex) <= limitM && measurePointM(endIndex) <= limitM;
-  }
-
-  function visitNode(startIndex: number, endIndex: number): void {
-    const node = measureNode(tree, target, startIndex, endIndex);
-    if (node.minDistanceM > corridorM) return;
-    if (endIndex - startIndex > 1 && !isInsideCorridor(node)) {
-      const middleIndex = getMiddleIndex(startIndex, endIndex);
-      visitNode(startIndex, middleIndex);
-      visitNode(middleIndex, endIndex);
-      return;
-    }
-    const group = groups[groups.length - 1];
-    if (group?.endIndex === startIndex && measurePointM(startIndex) <= corridorM) {
-      group.endIndex = endIndex;
-      group.nodes.push(node);
-    } else {
-      groups.push({ startIndex, endIndex, nodes: [node] });
-    }
-  }
-
-  visitNode(0, tree.vectors.length - 1);
-  return groups.map(({ startIndex, endIndex, nodes }) => ({
-    startIndex,
-    endIndex,
-    projection: projectOntoNodes(index, target, nodes),
+  return findCorridorSpans(index, target, corridorM).map((span) => ({
+    startIndex: span.startIndex,
+    endIndex: span.endIndex,
+    projection: projectVector(index, target, span),
   }));
 }
 
@@ -103,74 +68,93 @@ export function projectOntoSpan(
   coordinate: Coordinate,
   span: Span,
 ): Projection {
+  return projectVector(index, convertToVector(coordinate), span);
+}
+
+/** Finds the contiguous spans within `corridorM` of `target` by halving the polyline. */
+function findCorridorSpans(index: SegmentIndex, target: Vector, corridorM: number): Span[] {
+  const { vectors } = index.tree;
+  const { distancesM } = index.polyline;
+  const spans: Span[] = [];
+
+  function visitNode(startIndex: number, endIndex: number, toStartM: number, toEndM: number): void {
+    // The distance to the target changes by at most one metre for each metre along the line.
+    const lengthM = (distancesM[endIndex] ?? 0) - (distancesM[startIndex] ?? 0);
+    if (toStartM + toEndM - lengthM > 2 * corridorM) return;
+    const isInsideCorridor = toStartM + toEndM + lengthM <= 2 * corridorM;
+
+    if (!isInsideCorridor && endIndex - startIndex > 1) {
+      const middleIndex = getMiddleIndex(startIndex, endIndex);
+      const toMiddleM = measureVectorDistanceM(target, getPoint(vectors, middleIndex));
+      visitNode(startIndex, middleIndex, toStartM, toMiddleM);
+      visitNode(middleIndex, endIndex, toMiddleM, toEndM);
+      return;
+    }
+
+    const lastSpan = spans[spans.length - 1];
+    if (lastSpan?.endIndex === startIndex && toStartM <= corridorM) {
+      lastSpan.endIndex = endIndex;
+    } else if (measureMinDistanceM(index.tree, target, startIndex, endIndex) <= corridorM) {
+      spans.push({ startIndex, endIndex });
+    }
+  }
+
+  const lastIndex = vectors.length - 1;
+  const toFirstM = measureVectorDistanceM(target, getPoint(vectors, 0));
+  visitNode(0, lastIndex, toFirstM, measureVectorDistanceM(target, getPoint(vectors, lastIndex)));
+  return spans;
+}
+
+/** Finds the nearest segment of `span` by branch and bound. A tie goes to the earlier segment. */
+function projectVector(index: SegmentIndex, target: Vector, span: Span): Projection {
   const { tree } = index;
-  const target = convertToVector(coordinate);
-  const nodes = [measureNode(tree, target, span.startIndex, span.startIndex)];
+  let nearest: Span = { startIndex: span.startIndex, endIndex: span.startIndex };
+  let nearestM = measureVectorDistanceM(target, getPoint(tree.vectors, span.startIndex));
 
-  function visitNode(startIndex: number, endIndex: number): void {
+  function searchNode(startIndex: number, endIndex: number, minDistanceM: number): void {
+    if (minDistanceM > nearestM + ROUNDING_TOLERANCE_M) return;
     if (endIndex <= span.startIndex || startIndex >= span.endIndex) return;
-    if (startIndex >= span.startIndex && endIndex <= span.endIndex) {
-      nodes.push(measureNode(tree, target, startIndex, endIndex));
+    if (endIndex - startIndex === 1) {
+      if (minDistanceM < nearestM - ROUNDING_TOLERANCE_M || startIndex < nearest.startIndex) {
+        nearest = { startIndex, endIndex };
+        nearestM = minDistanceM;
+      }
       return;
     }
     const middleIndex = getMiddleIndex(startIndex, endIndex);
-    visitNode(startIndex, middleIndex);
-    visitNode(middleIndex, endIndex);
+    const firstM = measureMinDistanceM(tree, target, startIndex, middleIndex);
+    const secondM = measureMinDistanceM(tree, target, middleIndex, endIndex);
+    if (firstM <= secondM) {
+      searchNode(startIndex, middleIndex, firstM);
+      searchNode(middleIndex, endIndex, secondM);
+    } else {
+      searchNode(middleIndex, endIndex, secondM);
+      searchNode(startIndex, middleIndex, firstM);
+    }
   }
 
-  visitNode(0, tree.vectors.length - 1);
-  return projectOntoNodes(index, target, nodes);
+  const { startIndex, endIndex } = findEnclosingNode(tree, span);
+  searchNode(startIndex, endIndex, measureMinDistanceM(tree, target, startIndex, endIndex));
+  return {
+    distAlongM: measureDistAlongM(index, target, nearest, nearestM),
+    distFromRouteM: nearestM,
+  };
 }
 
-function measureNode(
-  tree: StripTree,
+function measureDistAlongM(
+  { tree, polyline }: SegmentIndex,
   target: Vector,
-  startIndex: number,
-  endIndex: number,
-): MeasuredNode {
-  const start = getPoint(tree.vectors, startIndex);
-  const end = getPoint(tree.vectors, endIndex);
-  const minDistanceM =
-    measureDistanceToArcM(target, start, end) - getDeviationM(tree, startIndex, endIndex);
-  return { startIndex, endIndex, minDistanceM };
-}
-
-/** Finds the nearest leaf below `nodes` by branch and bound. A tie goes to the earlier leaf. */
-function projectOntoNodes(index: SegmentIndex, target: Vector, nodes: MeasuredNode[]): Projection {
-  let nearest: MeasuredNode = { startIndex: 0, endIndex: 0, minDistanceM: Infinity };
-
-  function searchNode(node: MeasuredNode): void {
-    const { startIndex, endIndex, minDistanceM } = node;
-    if (minDistanceM > nearest.minDistanceM + ROUNDING_TOLERANCE_M) return;
-    if (endIndex - startIndex <= 1) {
-      const isNearer = minDistanceM < nearest.minDistanceM - ROUNDING_TOLERANCE_M;
-      if (isNearer || startIndex < nearest.startIndex) nearest = node;
-      return;
-    }
-    const middleIndex = getMiddleIndex(startIndex, endIndex);
-    const first = measureNode(index.tree, target, startIndex, middleIndex);
-    const second = measureNode(index.tree, target, middleIndex, endIndex);
-    const isFirstNearer = first.minDistanceM <= second.minDistanceM;
-    searchNode(isFirstNearer ? first : second);
-    searchNode(isFirstNearer ? second : first);
-  }
-
-  nodes.sort((first, second) => first.minDistanceM - second.minDistanceM).forEach(searchNode);
-  return projectOntoLeaf(index, target, nearest);
-}
-
-function projectOntoLeaf(index: SegmentIndex, target: Vector, leaf: MeasuredNode): Projection {
+  segment: Span,
+  distFromRouteM: number,
+): number {
   // The segment's start, the projection and the target form a right spherical triangle.
-  const start = getPoint(index.tree.vectors, leaf.startIndex);
+  const start = getPoint(tree.vectors, segment.startIndex);
   const hypotenuse = measureVectorDistanceM(target, start) / EARTH_RADIUS_M;
-  const height = leaf.minDistanceM / EARTH_RADIUS_M;
+  const height = distFromRouteM / EARTH_RADIUS_M;
   const sineProduct = Math.sin(hypotenuse + height) * Math.sin(hypotenuse - height);
   const base = Math.atan2(Math.sqrt(Math.abs(sineProduct)), Math.abs(Math.cos(hypotenuse)));
-  return {
-    distAlongM: Math.min(
-      getDistanceAtIndex(index.polyline, leaf.startIndex) + base * EARTH_RADIUS_M,
-      getDistanceAtIndex(index.polyline, leaf.endIndex),
-    ),
-    distFromRouteM: leaf.minDistanceM,
-  };
+  return Math.min(
+    getDistanceAtIndex(polyline, segment.startIndex) + base * EARTH_RADIUS_M,
+    getDistanceAtIndex(polyline, segment.endIndex),
+  );
 }

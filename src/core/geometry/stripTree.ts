@@ -1,8 +1,10 @@
 import type { TimeSlicer } from '@core/async/timeSlicer';
-import type { Coordinate } from '@core/models';
+import type { Coordinate, Span } from '@core/models';
 
 import { getPoint } from './points';
 import { convertToVector, EARTH_RADIUS_M, type Vector } from './sphere';
+
+const { asin, max, sqrt } = Math;
 
 // A subtree of this many segments is built without yielding.
 const SYNCHRONOUS_SEGMENT_COUNT = 2048;
@@ -23,9 +25,33 @@ export function getMiddleIndex(startIndex: number, endIndex: number): number {
   return (startIndex + endIndex) >> 1;
 }
 
-export function getDeviationM(tree: StripTree, startIndex: number, endIndex: number): number {
-  if (endIndex - startIndex <= 1) return 0;
-  return tree.deviationsM[getMiddleIndex(startIndex, endIndex)] ?? 0;
+/** Returns the smallest node that contains `span`. */
+export function findEnclosingNode(tree: StripTree, span: Span): Span {
+  let startIndex = 0;
+  let endIndex = tree.vectors.length - 1;
+  while (endIndex - startIndex > 1) {
+    const middleIndex = getMiddleIndex(startIndex, endIndex);
+    if (span.endIndex <= middleIndex) endIndex = middleIndex;
+    else if (span.startIndex >= middleIndex) startIndex = middleIndex;
+    else break;
+  }
+  return { startIndex, endIndex };
+}
+
+/** Returns a lower bound of the distance from `target` to a node. It is exact for a leaf. */
+export function measureMinDistanceM(
+  { vectors, deviationsM }: StripTree,
+  target: Vector,
+  startIndex: number,
+  endIndex: number,
+): number {
+  const arcDistanceM = measureDistanceToArcM(
+    target,
+    getPoint(vectors, startIndex),
+    getPoint(vectors, endIndex),
+  );
+  if (endIndex - startIndex <= 1) return arcDistanceM;
+  return arcDistanceM - (deviationsM[getMiddleIndex(startIndex, endIndex)] ?? 0);
 }
 
 export async function buildStripTree(
@@ -53,7 +79,7 @@ export async function buildStripTree(
     const middleIndex = getMiddleIndex(startIndex, endIndex);
     const firstM = buildSmallNode(startIndex, middleIndex);
     const secondM = buildSmallNode(middleIndex, endIndex);
-    return storeDeviation(startIndex, endIndex, Math.max(firstM, secondM));
+    return storeDeviation(startIndex, endIndex, max(firstM, secondM));
   }
 
   async function buildNode(startIndex: number, endIndex: number): Promise<number> {
@@ -64,7 +90,7 @@ export async function buildStripTree(
     const middleIndex = getMiddleIndex(startIndex, endIndex);
     const firstM = await buildNode(startIndex, middleIndex);
     const secondM = await buildNode(middleIndex, endIndex);
-    return storeDeviation(startIndex, endIndex, Math.max(firstM, secondM));
+    return storeDeviation(startIndex, endIndex, max(firstM, secondM));
   }
 
   await buildNode(0, points.length - 1);
@@ -72,7 +98,7 @@ export async function buildStripTree(
 }
 
 /** Returns the distance from `target` to the great-circle arc between `start` and `end`. */
-export function measureDistanceToArcM(target: Vector, start: Vector, end: Vector): number {
+function measureDistanceToArcM(target: Vector, start: Vector, end: Vector): number {
   const { x, y, z } = start;
   const arcX = end.x - x;
   const arcY = end.y - y;
@@ -99,7 +125,7 @@ export function measureDistanceToArcM(target: Vector, start: Vector, end: Vector
   const height = targetX * normalX + targetY * normalY + targetZ * normalZ;
   const normalSquared = normalX * normalX + normalY * normalY + normalZ * normalZ;
   const sineSquared = (height * height) / normalSquared;
-  return EARTH_RADIUS_M * Math.asin(sineSquared < 1 ? Math.sqrt(sineSquared) : 1);
+  return EARTH_RADIUS_M * asin(sineSquared < 1 ? sqrt(sineSquared) : 1);
 }
 
 export function measureVectorDistanceM(from: Vector, to: Vector): number {
@@ -107,5 +133,5 @@ export function measureVectorDistanceM(from: Vector, to: Vector): number {
   const y = to.y - from.y;
   const z = to.z - from.z;
   const haversine = (x * x + y * y + z * z) / 4;
-  return 2 * EARTH_RADIUS_M * Math.asin(haversine < 1 ? Math.sqrt(haversine) : 1);
+  return 2 * EARTH_RADIUS_M * asin(haversine < 1 ? sqrt(haversine) : 1);
 }

@@ -30,10 +30,11 @@ export async function insertRows<Item>(
   if (firstItem === undefined) return;
   const columnNames = Object.keys(buildRow(firstItem, 0));
   const statement = `INSERT INTO ${tableName} (${columnNames.join(', ')})
-    SELECT ${columnNames.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?)`;
-  await runInBatches(connection, statement, items, (batch, startIndex) => [
-    JSON.stringify(batch.map((item, offset) => buildRow(item, startIndex + offset))),
-  ]);
+    SELECT ${columnNames.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`;
+  await runInBatches(connection, statement, items, (batch, startIndex) => {
+    const rows = batch.map((item, offset) => buildRow(item, startIndex + offset));
+    return [JSON.stringify(rows.map((row) => columnNames.map((name) => row[name])))];
+  });
 }
 
 /** Sets the columns of the row `id` whose value in `changes` is not undefined. */

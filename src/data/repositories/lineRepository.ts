@@ -1,3 +1,5 @@
+import pMap from 'p-map';
+
 import type { RoutePoint, ViaPoint } from '@core/models';
 import type { SqlConnection } from '@lib/sql';
 
@@ -22,15 +24,22 @@ const SELECT_POINTS = `
       lat, lon, ele) AS pointJson
     FROM RoutePoint WHERE routeId = ? AND seq >= ? ORDER BY seq LIMIT ${BATCH_ROW_COUNT})`;
 
+/** Writes a line. The leading points that it shares with `storedPoints` are not written again. */
 export async function writeLine(
   connection: SqlConnection,
   routeId: string,
   { points, viaPoints }: Line,
+  storedPoints: readonly RoutePoint[] = [],
 ): Promise<void> {
-  await connection.runAsync('DELETE FROM RoutePoint WHERE routeId = ?', [routeId]);
-  await runInBatches(connection, INSERT_POINTS, points, (batch, startIndex) => [
+  let firstSeq = 0;
+  while (firstSeq < points.length && points[firstSeq] === storedPoints[firstSeq]) firstSeq++;
+  await connection.runAsync('DELETE FROM RoutePoint WHERE routeId = ? AND seq >= ?', [
     routeId,
-    startIndex,
+    firstSeq,
+  ]);
+  await runInBatches(connection, INSERT_POINTS, points.slice(firstSeq), (batch, startIndex) => [
+    routeId,
+    firstSeq + startIndex,
     JSON.stringify(batch.map(({ lat, lon, ele }) => [lat, lon, ele])),
   ]);
 
@@ -41,18 +50,29 @@ export async function writeLine(
   });
 }
 
-export async function readLine(connection: SqlConnection, routeId: string): Promise<Line> {
-  const points: RoutePoint[] = [];
-  let batch: RoutePoint[];
-  do {
+async function readPoints(connection: SqlConnection, routeId: string): Promise<RoutePoint[]> {
+  const [countRow] = await connection.getAllAsync<{ lastSeq: number | null }>(
+    'SELECT max(seq) AS lastSeq FROM RoutePoint WHERE routeId = ?',
+    [routeId],
+  );
+  const batchCount = Math.floor((countRow?.lastSeq ?? 0) / BATCH_ROW_COUNT) + 1;
+  const firstSeqs = Array.from({ length: batchCount }, (_, index) => index * BATCH_ROW_COUNT);
+
+  async function readBatch(firstSeq: number): Promise<RoutePoint[]> {
     const [row] = await connection.getAllAsync<{ pointsJson: string | null }>(SELECT_POINTS, [
       routeId,
-      points.length,
+      firstSeq,
     ]);
-    batch = JSON.parse(`[${row?.pointsJson ?? ''}]`);
-    points.push(...batch);
-  } while (batch.length === BATCH_ROW_COUNT);
+    return JSON.parse(`[${row?.pointsJson ?? ''}]`);
+  }
 
+  // SQLite prints one batch on its own thread while JavaScript parses the previous one.
+  const batches = await pMap(firstSeqs, readBatch, { concurrency: 2 });
+  return ([] as RoutePoint[]).concat(...batches);
+}
+
+export async function readLine(connection: SqlConnection, routeId: string): Promise<Line> {
+  const points = await readPoints(connection, routeId);
   const viaPoints = await connection.getAllAsync<ViaPoint>(
     'SELECT lat, lon, placeId, pointIndex, nextLegKind FROM ViaPoint WHERE routeId = ? ORDER BY seq',
     [routeId],

@@ -76,6 +76,17 @@ describe('points', () => {
     },
   );
 
+  it.each([0, 40, 101])('replaces a line whose first %d points stay', async (keptCount) => {
+    const connection = await openConnectionWithRoute();
+    const storedPoints = buildStraightPolyline({ pointCount: 101 });
+    await writeLine(connection, ROUTE.id, { points: storedPoints, viaPoints: [] });
+    const points = [...storedPoints.slice(0, keptCount), { lat: 46, lon: 3, ele: null }];
+
+    await writeLine(connection, ROUTE.id, { points, viaPoints: [] }, storedPoints);
+
+    expect((await readLine(connection, ROUTE.id)).points).toEqual(points);
+  });
+
   it('round-trips doubles of 17 significant digits exactly', async () => {
     const connection = await openConnectionWithRoute();
     const doubles = fc.integer().map((value) => value / 23_860_931);
