@@ -33,9 +33,9 @@ export function formatDuration(durationMin: number): string {
   return i18n.t('common.duration.hoursAndMinutes', { hours, minutes });
 }
 
-/** "14 Mar" */
+/** "14 Mar", with a no-break space */
 export function formatDate(date: Date | string): string {
-  return dayjs(date).format('D MMM');
+  return dayjs(date).format('D\u00A0MMM');
 }
 
 /** "2 Mar 2028" */

@@ -22,17 +22,21 @@ async function addStops(page: Page, categoryNames: string[]) {
   await pressButton(page, 'Search along route');
   await expect(page.getByText(/^[\d,]+ (of [\d,]+ )?places$/).first()).toBeVisible();
   await pressTab(page, 'Places');
-  for (const name of categoryNames) {
-    await page
-      .getByRole('button', { name: /^Add .* as a stop$/ })
-      .last()
-      .click();
+  for (const [index, name] of categoryNames.entries()) {
+    // Scrolling a button into view can cancel the press on it.
+    await expect(async () => {
+      await pressButton(page, /^Add .* as a stop$/);
+      await expect(page.getByRole('tab', { name: 'Stops' }).last()).toContainText(`${index + 1}`, {
+        timeout: 5000,
+      });
+    }).toPass();
     await page.getByRole('checkbox', { name }).last().click();
   }
   await pressButton(page, 'Back');
 }
 
 async function chooseMenuItem(page: Page, itemName: string) {
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
   await pressButton(page, /^Options for Madriu/);
   await page.getByRole('menuitem', { name: itemName }).click();
 }

@@ -5,11 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DatabaseVersionError } from '@data/database/database';
-import { Button, ContourTexture, EmptyState, type IconName, IconTile } from '@ui/components';
+import { Button, EmptyState, IconIllustration, type IconName } from '@ui/components';
 
 import { AppFrame } from './AppFrame';
-
-const ILLUSTRATION_HEIGHT = 240;
 
 interface FailureScreenProps {
   icon: IconName;
@@ -21,22 +19,9 @@ interface FailureScreenProps {
 
 function FailureScreen({ icon, tone = 'error', ...props }: FailureScreenProps) {
   const insets = useSafeAreaInsets();
-  const illustration = (
-    <View style={styles.illustration}>
-      <ContourTexture
-        centerXRatio={0.5}
-        centerY={ILLUSTRATION_HEIGHT / 2}
-        radius={ILLUSTRATION_HEIGHT / 2}
-        seed={2.2}
-        opacity={0.4}
-        faded
-      />
-      <IconTile icon={icon} tone={tone} size={72} />
-    </View>
-  );
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
-      <EmptyState illustration={illustration} {...props} />
+      <EmptyState illustration={<IconIllustration icon={icon} tone={tone} />} {...props} />
     </View>
   );
 }
@@ -112,10 +97,4 @@ function RenderFailureScreen({ onRetry, children }: { onRetry: () => void; child
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  illustration: {
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-    height: ILLUSTRATION_HEIGHT,
-  },
 });

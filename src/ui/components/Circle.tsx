@@ -18,6 +18,8 @@ export function Circle({ size, color, bordered = false, style, children }: Circl
   const { colors, resolveColor } = useTheme();
   return (
     <View
+      // A flattened transparent view can lose its radius on Android when it gains a colour.
+      collapsable={false}
       style={[
         styles.circle,
         { width: size, height: size, backgroundColor: resolveColor(color) },

@@ -6,7 +6,6 @@ import { useBottomPadding } from './SheetSurface';
 import { Text } from './Text';
 
 interface EmptyStateProps {
-  /** An illustration, or an IconTile for a failure. */
   illustration: ReactNode;
   title: string;
   titleVariant?: 'display' | 'headline';
@@ -51,7 +50,7 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  topSpacer: { flexGrow: 1 },
+  topSpacer: { flexGrow: 1, minHeight: spacing.xs },
   bottomSpacer: { flexGrow: 2, minHeight: spacing.lg },
   illustration: { alignItems: 'center', marginBottom: spacing.lg },
   section: { gap: spacing.sm, paddingHorizontal: spacing.xl },

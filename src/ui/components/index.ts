@@ -1,6 +1,7 @@
 export { ContourTexture } from '../graphics/ContourTexture';
 export { DistanceAxis } from '../graphics/DistanceAxis';
 export { ElevationProfile } from '../graphics/ElevationProfile';
+export { IconIllustration } from '../graphics/IconIllustration';
 export {
   PlacesIllustration,
   RoutesIllustration,

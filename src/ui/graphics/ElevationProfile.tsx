@@ -34,7 +34,7 @@ import { buildSvgPath } from './svgPath';
 
 const BADGE_OFFSET = STOP_BADGE_SIZE + spacing.sm;
 const LABEL_HEIGHT = typography.caption.lineHeight;
-const FLAT_LINE_RATIO = 0.3;
+const FLAT_PLOT_HEIGHT = 16;
 
 interface ElevationProfileProps {
   /** A few hundred points by ascending `distAlongM`. The last one is the end of the route. */
@@ -44,7 +44,7 @@ interface ElevationProfileProps {
   stops?: readonly { distAlongM: number }[];
   /** Tints an interval with `color`, a `#RRGGBB` value. */
   highlight?: (DistanceInterval & { color: string }) | null;
-  /** The height of the plot, without badges and axis. */
+  /** The height of the plot, without badges and axis. A route without elevation is a low strip. */
   height?: number;
   /** Without the labels, the plot has no gutter. */
   showElevationLabels?: boolean;
@@ -68,13 +68,13 @@ export const ElevationProfile = memo(function ElevationProfile({
 
   const lengthM = samples.at(-1)?.distAlongM ?? 0;
   const left = showElevationLabels ? CHART_GUTTER_WIDTH : 0;
-  const bottom = height + (stops.length > 0 ? BADGE_OFFSET : LABEL_HEIGHT / 2);
   const domain = getElevationDomain(samples);
+  const plotHeight = domain ? height : FLAT_PLOT_HEIGHT;
+  const bottom = plotHeight + (stops.length > 0 ? BADGE_OFFSET : LABEL_HEIGHT / 2);
   const getX = createDistanceScale(lengthM, width, left);
   const getY = (ele: number | null) =>
     bottom -
-    height *
-      (domain && ele !== null ? (ele - domain.min) / (domain.max - domain.min) : FLAT_LINE_RATIO);
+    plotHeight * (domain && ele !== null ? (ele - domain.min) / (domain.max - domain.min) : 1);
 
   const linePoints = samples.map(({ distAlongM, ele }) => ({ x: getX(distAlongM), y: getY(ele) }));
   const areaPath = buildSvgPath([{ x: left, y: bottom }, ...linePoints, { x: width, y: bottom }]);
