@@ -47,6 +47,7 @@ export interface ImportState {
   importLink(text: string): Promise<boolean>;
   /** Also clears `failure`. */
   cancelImport(): void;
+  /** Also cancels an import in progress, and keeps `failure`. */
   clearPreview(): void;
 }
 
@@ -130,7 +131,10 @@ export function createImportStore({
         set({ attempt: null, failure: null });
       },
 
-      clearPreview: () => set({ preview: null }),
+      clearPreview() {
+        controller.abort();
+        set({ attempt: null, preview: null });
+      },
     };
   });
 }

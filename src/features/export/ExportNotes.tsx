@@ -5,7 +5,7 @@ import { DEVICE_STOP_LIMIT, isOffRoute, MAX_ON_ROUTE_DISTANCE_M } from '@core/fo
 import { GPX_PRESETS } from '@core/formats/receivers';
 import type { ExportFormat, GpxReceiver, Stop } from '@core/models';
 import { useFormatters } from '@features/common/useFormatters';
-import { Banner, IconLabel } from '@ui/components';
+import { Banner, Note } from '@ui/components';
 import { spacing } from '@ui/tokens';
 
 interface ExportNotesProps {
@@ -14,12 +14,16 @@ interface ExportNotesProps {
   stops: readonly Stop[];
 }
 
+function selectOffRouteAdvice(format: ExportFormat, receiver: GpxReceiver) {
+  if (format === 'fit' || GPX_PRESETS[receiver].movesStopsOntoRoute) return 'moved';
+  return receiver === 'any' ? 'chooseDevice' : 'kept';
+}
+
 /** Says what can happen to `stops` on their way to the receiver. */
 export function ExportNotes({ format, receiver, stops }: ExportNotesProps) {
   const { t } = useTranslation();
   const { formatHeight } = useFormatters();
   const isForDevices = format !== 'kml';
-  const movesStops = format === 'fit' || GPX_PRESETS[receiver].movesStopsOntoRoute;
   const offRouteCount = stops.filter(isOffRoute).length;
 
   return (
@@ -32,18 +36,19 @@ export function ExportNotes({ format, receiver, stops }: ExportNotesProps) {
       )}
       <View style={styles.notes}>
         {format === 'fit' && stops.length > 0 && (
-          <IconLabel icon="flag-outline">{t('export.fitEffect')}</IconLabel>
+          <Note icon="flag-outline">{t('export.effects.fit')}</Note>
         )}
         {isForDevices && offRouteCount > 0 && (
-          <IconLabel icon="map-marker-distance">
-            {t(`export.offRoute.${movesStops ? 'moved' : 'kept'}`, {
+          <Note icon="sign-direction">
+            {t('export.offRoute.count', {
+              advice: t(`export.offRoute.${selectOffRouteAdvice(format, receiver)}`),
               count: offRouteCount,
               // formatShortDistance would round the threshold to tens.
               distance: formatHeight(MAX_ON_ROUTE_DISTANCE_M),
             })}
-          </IconLabel>
+          </Note>
         )}
-        <IconLabel icon="information-outline">{t('export.receiverDecides')}</IconLabel>
+        <Note>{t('export.receiverDecides')}</Note>
       </View>
     </>
   );

@@ -26,8 +26,20 @@ export function ExportSheet({ visible, onClose }: ExportSheetProps) {
     useExport(onClose);
   if (!route) return null;
 
+  const footer = (
+    <>
+      <ExportResultBanner exportState={exportState} />
+      <Button
+        label={t('export.share', { format: format.toUpperCase() })}
+        icon="export-variant"
+        loading={exportState.status === 'writing'}
+        onPress={shareRoute}
+      />
+    </>
+  );
+
   return (
-    <BottomSheet visible={visible} onClose={closeSheet}>
+    <BottomSheet visible={visible} onClose={closeSheet} footer={footer}>
       <View style={styles.header}>
         <SheetHeader title={t('export.title')} onClose={closeSheet} />
         <View style={styles.summary}>
@@ -52,13 +64,6 @@ export function ExportSheet({ visible, onClose }: ExportSheetProps) {
         onReceiverChange={(gpxReceiver) => changeChoice({ gpxReceiver })}
       />
       <ExportNotes format={format} receiver={receiver} stops={stops} />
-      <ExportResultBanner exportState={exportState} />
-      <Button
-        label={t('export.share', { format: format.toUpperCase() })}
-        icon="export-variant"
-        loading={exportState.status === 'writing'}
-        onPress={shareRoute}
-      />
     </BottomSheet>
   );
 }

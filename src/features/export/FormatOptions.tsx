@@ -45,7 +45,7 @@ function ReceiverChips({ receiver, onReceiverChange }: ReceiverChipsProps) {
         {GPX_RECEIVERS.map((option) => (
           <Chip
             key={option}
-            label={t(`export.receivers.${option}.name`)}
+            label={t(`export.receivers.${option}`)}
             selected={option === receiver}
             onPress={() => onReceiverChange(option)}
             style={styles.chip}
@@ -53,7 +53,7 @@ function ReceiverChips({ receiver, onReceiverChange }: ReceiverChipsProps) {
         ))}
       </View>
       <Text aria-live="polite" variant="bodySmall" color="textSecondary" style={styles.effect}>
-        {t(`export.receivers.${receiver}.effect`, {
+        {t(`export.effects.${receiver}`, {
           example: t(`export.shortNameExamples.${units}`),
         })}
       </Text>
@@ -63,8 +63,8 @@ function ReceiverChips({ receiver, onReceiverChange }: ReceiverChipsProps) {
 
 const styles = StyleSheet.create({
   options: { gap: spacing.sm },
-  receivers: { gap: spacing.sm, paddingBottom: spacing.xs },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  receivers: { gap: spacing.sm, paddingVertical: spacing.xs },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
   // Three equal columns, so that the check on the selected chip moves no other chip.
   chip: { flexGrow: 1, minWidth: '31%', justifyContent: 'center', paddingHorizontal: spacing.xs },
   effect: { paddingHorizontal: spacing.xs },

@@ -7,7 +7,7 @@ import { useFormatters } from '@features/common/useFormatters';
 import { formatCount } from '@i18n/formatters';
 import type { ImportPreview } from '@state/importStore';
 import { useAccountStore } from '@state/stores';
-import { Banner, ElevationProfile, IconLabel, StatRow } from '@ui/components';
+import { Banner, ElevationProfile, Note, StatRow } from '@ui/components';
 import { spacing } from '@ui/tokens';
 
 const PROFILE_SAMPLE_COUNT = 200;
@@ -51,11 +51,11 @@ export function PreviewDetails({ preview }: { preview: ImportPreview }) {
       {(waypoints.length > 0 || setsHomeRegion) && (
         <View style={styles.notes}>
           {waypoints.length > 0 && (
-            <IconLabel icon="map-marker-outline">
+            <Note icon="map-marker-outline">
               {t('import.notes.waypoints', { count: waypoints.length })}
-            </IconLabel>
+            </Note>
           )}
-          {setsHomeRegion && <IconLabel icon="earth">{t('import.notes.homeRegion')}</IconLabel>}
+          {setsHomeRegion && <Note icon="earth">{t('import.notes.homeRegion')}</Note>}
         </View>
       )}
     </>

@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import type { Activity } from '@core/models';
@@ -7,7 +6,8 @@ import { getPlaceName } from '@i18n/names';
 import type { ImportPreview } from '@state/importStore';
 import type { SaveResult } from '@state/saveResult';
 import { useRoutesStore } from '@state/stores';
-import { playHaptic } from '@ui/haptics';
+
+import { useShowSavedRoute } from './useShowSavedRoute';
 
 // With nothing else to go by, a route longer than a long day's hike is taken for a ride.
 const MAX_DEFAULT_HIKE_LENGTH_M = 35_000;
@@ -26,13 +26,7 @@ export function useImportForm(preview: ImportPreview) {
   );
   const [saveState, setSaveState] = useState<SaveState>({ status: 'editing' });
 
-  // Navigation waits for this render, in which the screen no longer has unsaved changes.
-  useEffect(() => {
-    if (saveState.status !== 'saved') return;
-    playHaptic('success');
-    router.dismissAll();
-    router.push(`/routes/${saveState.routeId}`);
-  }, [saveState]);
+  useShowSavedRoute(saveState.status === 'saved' ? saveState.routeId : null);
 
   async function saveRoute(): Promise<void> {
     Keyboard.dismiss();

@@ -1,3 +1,5 @@
+const MOVED_STOPS_EFFECT = 'Stops move onto the line, as "{{example}}".';
+
 export const exportStrings = {
   title: 'Export',
   summary_zero: '{{distance}} · No stops',
@@ -11,32 +13,29 @@ export const exportStrings = {
   },
   receiver: 'Receiving app or device',
   receivers: {
-    any: { name: 'Any app', effect: 'Stops keep their full names, notes and positions.' },
-    garmin: {
-      name: 'Garmin',
-      effect: 'Stops become course points on the line, with short names such as "{{example}}".',
-    },
-    wahoo: {
-      name: 'Wahoo',
-      effect: 'Stops go on the line for the cue sheet, with short names such as "{{example}}".',
-    },
-    coros: {
-      name: 'Coros',
-      effect: 'Stops go on the line, with short names such as "{{example}}".',
-    },
-    karoo: { name: 'Karoo', effect: 'Stops use only the waypoint types that a Karoo keeps.' },
-    osmand: { name: 'OsmAnd', effect: "Each stop gets OsmAnd's icon for its category." },
+    any: 'Any app',
+    garmin: 'Garmin',
+    wahoo: 'Wahoo',
+    coros: 'Coros',
+    karoo: 'Karoo',
+    osmand: 'OsmAnd',
+  },
+  effects: {
+    any: 'Stops keep their full names, notes and positions.',
+    garmin: MOVED_STOPS_EFFECT,
+    wahoo: MOVED_STOPS_EFFECT,
+    coros: MOVED_STOPS_EFFECT,
+    karoo: 'Stops use only the types that a Karoo keeps.',
+    osmand: "Each stop gets OsmAnd's icon for its category.",
+    fit: 'Stops become course points, with names of up to 15 letters and no notes.',
   },
   shortNameExamples: { km: 'Water 300m L', mi: 'Water 900ft L' },
-  fitEffect: 'Stops become course points, with names of up to 15 letters and no notes.',
   offRoute: {
-    kept_one: '{{count}} stop is over {{distance}} off the line. Some devices drop such stops.',
-    kept_other:
-      '{{count, number}} stops are over {{distance}} off the line. Some devices drop such stops.',
-    moved_one:
-      '{{count}} stop is over {{distance}} off the line. The file marks where to turn off.',
-    moved_other:
-      '{{count, number}} stops are over {{distance}} off the line. The file marks where to turn off.',
+    count_one: '{{count}} stop is over {{distance}} off the line. {{advice}}',
+    count_other: '{{count, number}} stops are over {{distance}} off the line. {{advice}}',
+    chooseDevice: 'Choose your device, or it may drop such stops.',
+    moved: 'The file marks where to turn off.',
+    kept: 'The file keeps true positions.',
   },
   manyStops: {
     message: '{{count, number}} stops may be too many',
