@@ -5,7 +5,7 @@ import { parseRouteFile } from '@core/formats/parseRouteFile';
 import type { ApiFailure } from '@core/models';
 import { buildResponseFailure } from '@dev/fakes/fakeApiClient';
 import { createDeferred } from '@tests/support/deferred';
-import { buildStraightPolyline, ORIGIN } from '@tests/support/fixtures';
+import { ORIGIN } from '@tests/support/fixtures';
 import {
   buildNewRoute,
   createStoresWithOpenRoute,

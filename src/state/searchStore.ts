@@ -13,7 +13,7 @@ import { throwIfOffline } from './networkStore';
 import type { OpenRouteStore } from './openRouteState';
 import type { StoreContext } from './storeContext';
 
-export const DEFAULT_CATEGORIES: readonly Category[] = ['water', 'grocery', 'food'];
+const DEFAULT_CATEGORIES: readonly Category[] = ['water', 'grocery', 'food'];
 
 // Each update redraws the markers and the list, so the results of many samples share one.
 export const PROGRESS_INTERVAL_MS = 200;

@@ -2,7 +2,7 @@ import { waitForDelay } from '@core/async/abort';
 import { ApiError } from '@core/models';
 
 export const MAX_ATTEMPT_COUNT = 3;
-export const FIRST_RETRY_DELAY_MS = 300;
+const FIRST_RETRY_DELAY_MS = 300;
 
 // A longer Retry-After fails the search, because a wait of that length looks like a hang.
 export const MAX_RETRY_DELAY_MS = 30_000;

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getPointAtDistance, measureDistanceM } from '@core/geometry';
 import { CORRIDOR_WIDTHS_M, type RoutePoint } from '@core/models';
@@ -61,37 +61,50 @@ async function searchScene({ start, steps, placePositions }: Scene, corridorM: n
   return { polyline: index.polyline, places, results };
 }
 
+function checkSearches(
+  corridorM: number,
+  checkSearch: (search: Awaited<ReturnType<typeof searchScene>>) => void,
+): Promise<void> {
+  const checkScene = (scene: Scene) => searchScene(scene, corridorM).then(checkSearch);
+  return fc.assert(fc.asyncProperty(generateScenes(corridorM), checkScene), RUN_OPTIONS);
+}
+
 describe.each(CORRIDOR_WIDTHS_M)('with a corridor of %d m', (corridorM) => {
   it('returns exactly the places that a brute-force distance check returns', async () => {
-    const property = fc.asyncProperty(generateScenes(corridorM), async (scene) => {
-      const { polyline, places, results } = await searchScene(scene, corridorM);
-
+    await checkSearches(corridorM, ({ polyline, places, results }) => {
       const expectedIds = places
         .filter((place) => measureBruteForceDistanceM(polyline.points, place) <= corridorM)
         .map((place) => place.placeId);
       expect(results.map((place) => place.placeId).sort()).toEqual(expectedIds.sort());
     });
+  });
 
-    await fc.assert(property, RUN_OPTIONS);
+  it('gives a place one projection for each time that the route enters its corridor', async () => {
+    await checkSearches(corridorM, ({ polyline, results }) => {
+      for (const place of results) {
+        const isInside = (startIndex: number, pointCount: number) => {
+          const points = polyline.points.slice(startIndex, startIndex + pointCount);
+          return measureBruteForceDistanceM(points, place) <= corridorM;
+        };
+        const entries = polyline.points.filter(
+          (_, index) => isInside(index, 2) && (index === 0 || !isInside(index, 1)),
+        );
+        expect(place.projections).toHaveLength(entries.length);
+      }
+    });
   });
 
   it('gives the nearest pass the brute-force distance', async () => {
-    const property = fc.asyncProperty(generateScenes(corridorM), async (scene) => {
-      const { polyline, results } = await searchScene(scene, corridorM);
-
+    await checkSearches(corridorM, ({ polyline, results }) => {
       for (const place of results) {
         const actualM = Math.min(...place.projections.map((pass) => pass.distFromRouteM));
         expect(actualM).toBeCloseTo(measureBruteForceDistanceM(polyline.points, place), 2);
       }
     });
-
-    await fc.assert(property, RUN_OPTIONS);
   });
 
   it('gives each projection a distAlongM that lies distFromRouteM from the place', async () => {
-    const property = fc.asyncProperty(generateScenes(corridorM), async (scene) => {
-      const { polyline, results } = await searchScene(scene, corridorM);
-
+    await checkSearches(corridorM, ({ polyline, results }) => {
       for (const place of results) {
         for (const { distAlongM, distFromRouteM } of place.projections) {
           const actualM = measureDistanceM(place, getPointAtDistance(polyline, distAlongM));
@@ -99,7 +112,5 @@ describe.each(CORRIDOR_WIDTHS_M)('with a corridor of %d m', (corridorM) => {
         }
       }
     });
-
-    await fc.assert(property, RUN_OPTIONS);
   });
 });

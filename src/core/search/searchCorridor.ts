@@ -13,10 +13,10 @@ import type { Category, Coordinate, Place, ProjectedPlace } from '@core/models';
 import { retryRequest } from './retry';
 import type { SearchOptions } from './selection';
 
-export const SAMPLE_INTERVAL_M = 2000;
+const SAMPLE_INTERVAL_M = 2000;
 
 // Android queues a sixth request to the same host, while that request's timeout already runs.
-export const MAX_CONCURRENT_REQUEST_COUNT = 5;
+const MAX_CONCURRENT_REQUEST_COUNT = 5;
 
 /** The number of projections after which long work may yield. */
 export const PROJECTION_RANGE_LENGTH = 32;

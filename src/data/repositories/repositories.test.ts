@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { ProjectedPlace, Route } from '@core/models';
 import { buildPlace, buildStop, buildStraightPolyline } from '@tests/support/fixtures';
