@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/netip"
+	"reflect"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -26,6 +27,11 @@ type Config struct {
 // ParseEnvironment reads the settings from environment, which has the format of os.Environ.
 func ParseEnvironment(environment []string) (Config, error) {
 	config, err := env.ParseAsWithOptions[Config](env.Options{Environment: env.ToMap(environment)})
+	if parseError, found := errors.AsType[env.ParseError](err); found {
+		// parseError names the field of Config, and an operator knows only the variable.
+		field, _ := reflect.TypeFor[Config]().FieldByName(parseError.Name)
+		return Config{}, fmt.Errorf("config: %s is invalid: %w", field.Tag.Get("env"), parseError.Err)
+	}
 	if err != nil {
 		return Config{}, fmt.Errorf("config: %w", err)
 	}
@@ -52,7 +58,7 @@ func (l *proxyList) UnmarshalText(text []byte) error {
 		}
 		prefix, err := netip.ParsePrefix(item)
 		if err != nil {
-			return fmt.Errorf("TRUSTED_PROXIES must list IP addresses or CIDR ranges, got %q", item)
+			return fmt.Errorf("item must be an IP address or a CIDR range, got %q", item)
 		}
 		*l = append(*l, prefix)
 	}

@@ -45,9 +45,9 @@ func TestInvalidSettingIsNamedInTheError(t *testing.T) {
 	for variable, expectedText := range map[string]string{
 		"DATABASE_DSN=":            "DATABASE_DSN",
 		"TLS_CERT_FILE=cert.pem":   "TLS_KEY_FILE",
-		"LOG_LEVEL=loud":           "LogLevel",
+		"LOG_LEVEL=loud":           "LOG_LEVEL",
 		"TRUSTED_PROXIES=proxy":    "TRUSTED_PROXIES",
-		"RATE_LIMIT_PER_SECOND=-1": "RateLimitPerSecond",
+		"RATE_LIMIT_PER_SECOND=-1": "RATE_LIMIT_PER_SECOND",
 	} {
 		t.Run(variable, func(t *testing.T) {
 			_, err := config.ParseEnvironment([]string{dsnVariable, variable})
