@@ -15,8 +15,12 @@ import (
 	"wayside/server/internal/storage"
 )
 
-// ErrEmptyExtract prevents an empty or foreign file from replacing the active datasets.
-var ErrEmptyExtract = errors.New("importer: extract has nothing to import")
+var (
+	// ErrEmptyExtract prevents an empty or foreign file from replacing the active datasets.
+	ErrEmptyExtract = errors.New("importer: extract has nothing to import")
+	// ErrEmptyGraph prevents a graph without edges from replacing the active graph.
+	ErrEmptyGraph = errors.New("importer: extract has no routable way; check that it is complete, or use --places-only")
+)
 
 // Options select the input of an import.
 type Options struct {
@@ -41,8 +45,14 @@ func ImportExtract(ctx context.Context, store *storage.Store, options Options, p
 	if err != nil {
 		return Summary{}, err
 	}
-	if len(data.Places) == 0 && (summary.Graph == nil || summary.Graph.EdgeCount == 0) {
+	if len(data.Places) == 0 && data.WriteGraph == nil {
 		return Summary{}, fmt.Errorf("%w: %s", ErrEmptyExtract, options.ExtractPath)
+	}
+	// Nodes precede ways in an extract, so a truncated one can have places but no graph.
+	if !options.PlacesOnly && data.WriteGraph == nil {
+		if err := checkNoActiveGraph(ctx, store); err != nil {
+			return Summary{}, err
+		}
 	}
 
 	const writeStage = "Writing to MySQL"
@@ -55,17 +65,30 @@ func ImportExtract(ctx context.Context, store *storage.Store, options Options, p
 	return summary, nil
 }
 
-func buildDatasets(ctx context.Context, options Options, bars *progressBars) (storage.Import, Summary, error) {
-	checksum, err := osmimport.ComputeSHA256(ctx, options.ExtractPath, bars.startStage)
-	if err != nil {
-		return storage.Import{}, Summary{}, err
+func checkNoActiveGraph(ctx context.Context, store *storage.Store) error {
+	_, err := store.FindActiveGraphID(ctx)
+	switch {
+	case err == nil:
+		return ErrEmptyGraph
+	case errors.Is(err, storage.ErrNoDataset):
+		return nil
+	default:
+		return err
 	}
+}
+
+// buildDatasets leaves WriteGraph nil unless it builds a graph that has edges.
+func buildDatasets(ctx context.Context, options Options, bars *progressBars) (storage.Import, Summary, error) {
 	extract, err := osmimport.Open(ctx, options.ExtractPath, bars.startStage)
 	if err != nil {
 		return storage.Import{}, Summary{}, err
 	}
+	checksum, err := osmimport.ComputeSHA256(ctx, options.ExtractPath, bars.startStage)
+	if err != nil {
+		return storage.Import{}, Summary{}, err
+	}
 	data := storage.Import{ExtractName: filepath.Base(options.ExtractPath), ExtractSHA256: checksum}
-	summary := Summary{ExtractName: data.ExtractName}
+	summary := Summary{ExtractName: data.ExtractName, ElevationDirectory: options.ElevationDirectory}
 
 	// Building the graph needs the most memory, so it runs before the places are held.
 	if !options.PlacesOnly {
@@ -76,7 +99,10 @@ func buildDatasets(ctx context.Context, options Options, bars *progressBars) (st
 		if err != nil {
 			return storage.Import{}, Summary{}, err
 		}
-		data.WriteGraph, summary.Graph = graph.Write, &graphSummary
+		summary.Graph = &graphSummary
+		if graphSummary.EdgeCount > 0 {
+			data.WriteGraph = graph.Write
+		}
 	}
 
 	if data.Places, err = places.ExtractPlaces(ctx, extract); err != nil {

@@ -42,6 +42,23 @@ func TestSummaryListsPlacesAndEdges(t *testing.T) {
 	assert.Regexp(t, `(?s)water +1\n.*total +1\n.*edges +1\n`, actual)
 }
 
+func TestSummaryWarnsIfNoTileCoversTheExtract(t *testing.T) {
+	t.Parallel()
+	directory := filepath.Dir(fixtures.WriteFile(t, "N45E006.hgt.zip", nil))
+	options := importer.Options{ExtractPath: fixtures.WriteStreetExtract(t, "Font", 6.01), ElevationDirectory: directory}
+
+	summary, err := importer.ImportExtract(t.Context(), storagetest.CreateDatabase(t).Store, options, io.Discard)
+
+	require.NoError(t, err)
+	assert.Contains(t, summary.String(), "no unzipped .hgt tile in "+directory)
+}
+
+func TestSummaryHasNoWarningWithoutAnElevationDirectory(t *testing.T) {
+	t.Parallel()
+
+	assert.NotContains(t, importStreet(t, storagetest.CreateDatabase(t), false).String(), "Warning")
+}
+
 func TestImportDrawsProgress(t *testing.T) {
 	t.Parallel()
 	var output strings.Builder
@@ -107,6 +124,34 @@ func TestInvalidInputKeepsTheActiveDatasets(t *testing.T) {
 			assert.Equal(t, expected, selectActiveIDs(t, database))
 		})
 	}
+}
+
+func importExtractWithoutWays(t *testing.T, database storagetest.Database) error {
+	t.Helper()
+	path := fixtures.WriteFile(t, "a.osm", []byte(`<osm><node id="1" lat="1" lon="1"><tag k="shop" v="deli"/></node></osm>`))
+	_, err := importer.ImportExtract(t.Context(), database.Store, importer.Options{ExtractPath: path}, io.Discard)
+	return err
+}
+
+func TestExtractWithoutWaysCannotReplaceAGraph(t *testing.T) {
+	t.Parallel()
+	database := storagetest.CreateDatabase(t)
+	importStreet(t, database, false)
+	expected := selectActiveIDs(t, database)
+
+	err := importExtractWithoutWays(t, database)
+
+	require.ErrorIs(t, err, importer.ErrEmptyGraph)
+	assert.Equal(t, expected, selectActiveIDs(t, database))
+}
+
+func TestExtractWithoutWaysIsImportedIfNoGraphIsActive(t *testing.T) {
+	t.Parallel()
+	database := storagetest.CreateDatabase(t)
+
+	require.NoError(t, importExtractWithoutWays(t, database))
+
+	assert.Equal(t, 1, database.CountRows(t, "places"))
 }
 
 func TestCancelledImportWritesNothing(t *testing.T) {

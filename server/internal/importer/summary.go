@@ -11,8 +11,9 @@ import (
 
 // Summary describes a completed import.
 type Summary struct {
-	ExtractName string
-	PlaceCounts map[places.Category]int
+	ExtractName        string
+	ElevationDirectory string
+	PlaceCounts        map[places.Category]int
 	// Graph is nil if the import kept the active graph.
 	Graph    *graphbuild.Summary
 	Duration time.Duration
@@ -40,5 +41,8 @@ func (s Summary) String() string {
 	writeCount("shortcuts", s.Graph.ShortcutCount)
 	writeCount("points", s.Graph.PointCount)
 	writeCount("with elevation", s.Graph.PointsWithElevationCount)
+	if s.ElevationDirectory != "" && s.Graph.PointsWithElevationCount == 0 {
+		fmt.Fprintf(&report, "Warning: routes have no elevation, because no unzipped .hgt tile in %s covers the extract.\n", s.ElevationDirectory)
+	}
 	return report.String()
 }

@@ -8,14 +8,19 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"io/fs"
 	"os"
 	"strings"
 
 	"github.com/paulmach/osm"
 )
 
-// ErrUnsupportedFormat is returned for a file name that identifies no supported format.
-var ErrUnsupportedFormat = errors.New("osmimport: file name must end in .pbf, .osm.bz2 or .osm")
+var (
+	// ErrUnsupportedFormat is returned for a file name that identifies no supported format.
+	ErrUnsupportedFormat = errors.New("osmimport: file name must end in .pbf, .osm.bz2 or .osm")
+	// ErrInvalidContent is returned for a readable file that cannot be decoded.
+	ErrInvalidContent = errors.New("osmimport: file is truncated, or its content does not match its extension")
+)
 
 // Extract is a set of OSM objects that can be scanned any number of times.
 //
@@ -83,10 +88,16 @@ func (f extractFile) runPass(ctx context.Context, description string, decode fun
 		return fmt.Errorf("osmimport: %w", err)
 	}
 	reader := io.TeeReader(cancellableReader{ctx: ctx, reader: file}, f.startProgress(description, info.Size()))
-	if err := decode(reader); err != nil {
-		return fmt.Errorf("osmimport: decode %s: %w", f.path, err)
+	err = decode(reader)
+	_, isReadError := errors.AsType[*fs.PathError](err)
+	switch {
+	case err == nil:
+		return nil
+	case isReadError || ctx.Err() != nil:
+		return fmt.Errorf("osmimport: %w", err)
+	default:
+		return fmt.Errorf("%w: %s: %w", ErrInvalidContent, f.path, err)
 	}
-	return nil
 }
 
 // cancellableReader fails once ctx is done. osmpbf.Scanner.Close otherwise reads to the end of the

@@ -59,6 +59,27 @@ func TestScanFailsOnATruncatedFile(t *testing.T) {
 	}
 }
 
+func TestScanReportsContentOfAnotherFormat(t *testing.T) {
+	t.Parallel()
+	gzipHeader := []byte{0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 3}
+	for _, fileName := range []string{"a.osm.pbf", "a.osm.bz2", "a.osm"} {
+		t.Run(fileName, func(t *testing.T) {
+			_, err := scanNodeIDs(t.Context(), fixtures.WriteFile(t, fileName, gzipHeader), acceptNode)
+
+			assert.ErrorIs(t, err, osmimport.ErrInvalidContent)
+		})
+	}
+}
+
+func TestReadErrorIsNotReportedAsInvalidContent(t *testing.T) {
+	t.Parallel()
+
+	_, err := osmimport.ComputeSHA256(t.Context(), t.TempDir(), osmimport.DiscardProgress)
+
+	require.Error(t, err)
+	assert.NotErrorIs(t, err, osmimport.ErrInvalidContent)
+}
+
 func TestScanFailsWhenCancelledDuringAPass(t *testing.T) {
 	t.Parallel()
 	ctx, cancel := context.WithCancel(t.Context())
