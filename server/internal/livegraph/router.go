@@ -30,16 +30,16 @@ type Source interface {
 // Router routes on the most recently loaded graph. A running request keeps the graph that it
 // started with.
 type Router struct {
-	source  Source
-	logger  *slog.Logger
-	current atomic.Pointer[loadedGraph]
-	// unreadableID is the last dataset that a retry cannot load. Only RefreshGraph accesses it.
-	unreadableID storage.DatasetID
-}
+	source Source
+	logger *slog.Logger
+	graph  atomic.Pointer[routing.Graph]
 
-type loadedGraph struct {
-	datasetID storage.DatasetID
-	graph     *routing.Graph
+	// Only RefreshGraph accesses the following fields.
+
+	// lastReadID is the dataset that was last loaded, or found to be unreadable.
+	lastReadID storage.DatasetID
+	// lastErrorText keeps a persistent failure from being logged at every poll.
+	lastErrorText string
 }
 
 // NewRouter returns a router without a graph.
@@ -49,16 +49,16 @@ func NewRouter(source Source, logger *slog.Logger) *Router {
 
 // FindRoute routes through points without accessing the source.
 func (r *Router) FindRoute(ctx context.Context, profile routing.Profile, points []geo.Coordinate) (routing.Route, error) {
-	current := r.current.Load()
-	if current == nil {
+	graph := r.graph.Load()
+	if graph == nil {
 		return routing.Route{}, ErrNotLoaded
 	}
-	return current.graph.FindRoute(ctx, profile, points)
+	return graph.FindRoute(ctx, profile, points)
 }
 
 // CheckGraph returns nil if a graph is loaded, or if the source has only places.
 func (r *Router) CheckGraph(ctx context.Context) error {
-	if r.current.Load() != nil {
+	if r.graph.Load() != nil {
 		return nil
 	}
 	if _, err := r.source.FindActiveGraphID(ctx); errors.Is(err, storage.ErrNoDataset) {
@@ -79,10 +79,16 @@ func (r *Router) PollSource(ctx context.Context, interval time.Duration) {
 	}
 }
 
-// RefreshGraph loads the active graph if it has changed. A failure is logged and keeps the current
-// graph. Calls must not overlap.
+// RefreshGraph loads the active graph if it has changed. A failure keeps the current graph, and is
+// logged unless it repeats the previous one. Calls must not overlap.
 func (r *Router) RefreshGraph(ctx context.Context) {
-	if err := r.loadChangedGraph(ctx); err != nil && ctx.Err() == nil {
+	err := r.loadChangedGraph(ctx)
+	if err == nil {
+		r.lastErrorText = ""
+		return
+	}
+	if ctx.Err() == nil && err.Error() != r.lastErrorText {
+		r.lastErrorText = err.Error()
 		r.logger.Error("graph refresh failed", "error", err)
 	}
 }
@@ -91,11 +97,14 @@ func (r *Router) loadChangedGraph(ctx context.Context) error {
 	ctx, cancel := context.WithTimeout(ctx, refreshTimeout)
 	defer cancel()
 	activeID, err := r.source.FindActiveGraphID(ctx)
+	if errors.Is(err, storage.ErrNoDataset) {
+		// A database that was created again reuses the ids of the previous one.
+		r.lastReadID = 0
+	}
 	if err != nil {
 		return err
 	}
-	current := r.current.Load()
-	if activeID == r.unreadableID || (current != nil && activeID == current.datasetID) {
+	if activeID == r.lastReadID {
 		return nil
 	}
 	return loadWithBoundedHeap(func() error { return r.source.ReadActiveGraph(ctx, r.replaceGraph) })
@@ -103,13 +112,14 @@ func (r *Router) loadChangedGraph(ctx context.Context) error {
 
 func (r *Router) replaceGraph(id storage.DatasetID, reader io.Reader) error {
 	graph, err := routing.ReadGraph(reader)
-	if errors.Is(err, storage.ErrCorruptGraph) || errors.Is(err, routing.ErrFormatVersion) {
-		r.unreadableID = id
+	// A dataset never changes, so only a read that lost its connection can succeed when repeated.
+	if !errors.Is(err, storage.ErrUnavailable) {
+		r.lastReadID = id
 	}
 	if err != nil {
 		return fmt.Errorf("livegraph: read dataset %d: %w", id, err)
 	}
-	r.current.Store(&loadedGraph{datasetID: id, graph: graph})
+	r.graph.Store(graph)
 	r.logger.Info("graph loaded", "datasetId", id)
 	return nil
 }

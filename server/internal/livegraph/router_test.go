@@ -5,7 +5,9 @@ import (
 	"context"
 	"io"
 	"log/slog"
+	"strings"
 	"testing"
+	"testing/iotest"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -23,6 +25,7 @@ type fakeSource struct {
 	activeID  storage.DatasetID
 	content   []byte
 	err       error
+	readErr   error
 	readCount int
 }
 
@@ -32,6 +35,9 @@ func (s *fakeSource) FindActiveGraphID(context.Context) (storage.DatasetID, erro
 
 func (s *fakeSource) ReadActiveGraph(_ context.Context, decode func(storage.DatasetID, io.Reader) error) error {
 	s.readCount++
+	if s.readErr != nil {
+		return decode(s.activeID, iotest.ErrReader(s.readErr))
+	}
 	return decode(s.activeID, bytes.NewReader(s.content))
 }
 
@@ -110,6 +116,44 @@ func TestRefreshDoesNotRetryAnotherFormatVersion(t *testing.T) {
 	refreshNewRouter(t, source).RefreshGraph(t.Context())
 
 	assert.Equal(t, 1, source.readCount)
+}
+
+func TestRefreshRetriesAReadThatLostItsConnection(t *testing.T) {
+	t.Parallel()
+	source := &fakeSource{activeID: 1, content: serializeStreet(t, 6.01), readErr: storage.ErrUnavailable}
+	router := refreshNewRouter(t, source)
+
+	source.readErr = nil
+	router.RefreshGraph(t.Context())
+
+	assert.NoError(t, routeEastTo(t, router, 6.01))
+}
+
+func TestRefreshLoadsAReusedIDFromARecreatedDatabase(t *testing.T) {
+	t.Parallel()
+	source := &fakeSource{activeID: 1, content: serializeStreet(t, 6.01)}
+	router := refreshNewRouter(t, source)
+	*source = fakeSource{err: storage.ErrNoDataset}
+	router.RefreshGraph(t.Context())
+
+	*source = fakeSource{activeID: 1, content: serializeStreet(t, 6.1)}
+	router.RefreshGraph(t.Context())
+
+	assert.NoError(t, routeEastTo(t, router, 6.1))
+}
+
+func TestRefreshLogsEachOutageOnce(t *testing.T) {
+	t.Parallel()
+	var output strings.Builder
+	source := &fakeSource{activeID: 1, content: serializeStreet(t, 6.01)}
+	router := livegraph.NewRouter(source, slog.New(slog.NewTextHandler(&output, nil)))
+
+	for _, err := range []error{storage.ErrUnavailable, storage.ErrUnavailable, nil, storage.ErrUnavailable} {
+		source.err = err
+		router.RefreshGraph(t.Context())
+	}
+
+	assert.Equal(t, 2, strings.Count(output.String(), "graph refresh failed"))
 }
 
 func TestCheckGraphFailsWhileTheActiveGraphIsNotLoaded(t *testing.T) {
