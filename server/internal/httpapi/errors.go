@@ -49,6 +49,7 @@ var errorMappings = []errorMapping{
 	{download.ErrTooLarge, http.StatusRequestEntityTooLarge, api.ErrorCodeFileTooLarge, ""},
 	{download.ErrFailed, http.StatusBadGateway, api.ErrorCodeLinkFailed, ""},
 	{storage.ErrUnavailable, http.StatusServiceUnavailable, api.ErrorCodeUnavailable, "database is unavailable"},
+	{storage.ErrPendingMigrations, http.StatusServiceUnavailable, api.ErrorCodeUnavailable, "database is not migrated"},
 	{storage.ErrNoDataset, http.StatusServiceUnavailable, api.ErrorCodeUnavailable, "no dataset is imported"},
 	{livegraph.ErrNotLoaded, http.StatusServiceUnavailable, api.ErrorCodeUnavailable, "no routing graph is loaded"},
 	{context.DeadlineExceeded, http.StatusGatewayTimeout, api.ErrorCodeTimeout, "request exceeded " + RequestTimeout.String()},

@@ -81,6 +81,7 @@ func TestMissingDataReturns503WithRetryAfter(t *testing.T) {
 	t.Parallel()
 	for name, err := range map[string]error{
 		"database timeout": errors.Join(storage.ErrUnavailable, context.DeadlineExceeded),
+		"no tables":        storage.ErrPendingMigrations,
 		"no dataset":       storage.ErrNoDataset,
 		"no graph":         livegraph.ErrNotLoaded,
 	} {

@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"net/http"
 	"net/netip"
+	"runtime"
 	"time"
 
 	"github.com/klauspost/compress/gzhttp"
@@ -15,6 +16,7 @@ import (
 	"github.com/labstack/echo/v4"
 	"github.com/labstack/echo/v4/middleware"
 	oapimiddleware "github.com/oapi-codegen/echo-middleware"
+	"golang.org/x/sync/semaphore"
 
 	"wayside/server/api"
 	"wayside/server/internal/download"
@@ -70,6 +72,9 @@ type Options struct {
 // operations implements api.ServerInterface.
 type operations struct {
 	Dependencies
+	// routeComputations admits one computation per core. More would finish no sooner, and each holds
+	// several times the memory of its response.
+	routeComputations *semaphore.Weighted
 }
 
 // NewHandler returns the complete HTTP stack.
@@ -92,9 +97,10 @@ func NewHandler(dependencies Dependencies, options Options) (http.Handler, error
 		router.Use(allowOrigins(options.CORSAllowedOrigins))
 	}
 
-	handlers := operations{dependencies}
-	router.GET("/healthz", handlers.reportHealth)
-	router.GET("/readyz", handlers.reportReadiness)
+	handlers := operations{Dependencies: dependencies, routeComputations: semaphore.NewWeighted(int64(runtime.GOMAXPROCS(0)))}
+	probeMethods := []string{http.MethodGet, http.MethodHead}
+	router.Match(probeMethods, "/healthz", handlers.reportHealth)
+	router.Match(probeMethods, "/readyz", handlers.reportReadiness)
 
 	limitRequests := limitRequestRate(options.RateLimitPerSecond)
 	limitBody := middleware.BodyLimit(maxBodySize)

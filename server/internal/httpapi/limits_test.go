@@ -5,7 +5,9 @@ import (
 	"fmt"
 	"net/http"
 	"net/netip"
+	"runtime"
 	"strings"
+	"sync/atomic"
 	"testing"
 	"testing/synctest"
 	"time"
@@ -152,6 +154,25 @@ func TestFetchIsRefusedWhile32AreRunning(t *testing.T) {
 		response := sendRequest(handler, defaultClient.newRequest(stubFetchPath))
 
 		assertFailure(t, response, http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
+	})
+}
+
+func TestRouteComputationsAreLimitedToOnePerCore(t *testing.T) {
+	t.Parallel()
+	synctest.Test(t, func(t *testing.T) {
+		const requestCount = 64
+		var runningCount atomic.Int64
+		handler := newStubHandler(t, stubServices{onCall: func(ctx context.Context, _ ...any) {
+			runningCount.Add(1)
+			<-ctx.Done()
+		}})
+
+		for range requestCount {
+			go sendRequest(handler, newPost("/route", routeBody).WithContext(t.Context()))
+		}
+		synctest.Wait()
+
+		assert.EqualValues(t, min(runtime.GOMAXPROCS(0), requestCount), runningCount.Load())
 	})
 }
 

@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"cmp"
+	"context"
 	"fmt"
 	"math"
 	"net/http"
@@ -32,11 +33,25 @@ func (o operations) FindRoute(c echo.Context) error {
 		points[index] = point
 	}
 
-	route, err := o.Router.FindRoute(c.Request().Context(), routing.Profile(request.Profile), points)
+	response, err := o.computeRouteJSON(c.Request().Context(), routing.Profile(request.Profile), points)
 	if err != nil {
 		return err
 	}
-	return c.JSONBlob(http.StatusOK, route.AppendJSON(nil))
+	return c.JSONBlob(http.StatusOK, response)
+}
+
+// computeRouteJSON releases routeComputations before the response is written, so that a slow client
+// delays no other request.
+func (o operations) computeRouteJSON(ctx context.Context, profile routing.Profile, points []geo.Coordinate) ([]byte, error) {
+	if err := o.routeComputations.Acquire(ctx, 1); err != nil {
+		return nil, err
+	}
+	defer o.routeComputations.Release(1)
+	route, err := o.Router.FindRoute(ctx, profile, points)
+	if err != nil {
+		return nil, err
+	}
+	return route.AppendJSON(nil), nil
 }
 
 // FindPlaces handles POST /places.

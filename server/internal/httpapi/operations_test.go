@@ -118,6 +118,16 @@ func TestReadinessDependsOnTheDatabase(t *testing.T) {
 	assertFailure(t, response, http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
 }
 
+func TestHealthChecksAcceptHEAD(t *testing.T) {
+	t.Parallel()
+	for _, path := range []string{"/healthz", "/readyz"} {
+		request := newGet(path)
+		request.Method = http.MethodHead
+
+		assert.Equal(t, http.StatusOK, sendRequest(newStubHandler(t, stubServices{}), request).Code, path)
+	}
+}
+
 func TestResponseIsCompressedOnRequest(t *testing.T) {
 	t.Parallel()
 	handler := newStubHandler(t, stubServices{places: make([]places.Place, 100)})

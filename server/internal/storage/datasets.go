@@ -168,7 +168,7 @@ func selectActiveID(db *gorm.DB, kind string) (DatasetID, error) {
 		return 0, ErrNoDataset
 	}
 	if err != nil {
-		return 0, wrapUnavailable(err)
+		return 0, wrapReadError(err)
 	}
 	return active.DatasetID, nil
 }

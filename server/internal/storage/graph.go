@@ -79,7 +79,7 @@ func (r *chunkReader) selectNextContent() ([]byte, error) {
 	case errors.Is(err, gorm.ErrRecordNotFound):
 		return nil, fmt.Errorf("%w: chunk %d is missing", ErrCorruptGraph, r.nextIndex)
 	case err != nil:
-		return nil, wrapUnavailable(err)
+		return nil, wrapReadError(err)
 	case crc32.ChecksumIEEE(chunk.Content) != chunk.Checksum:
 		return nil, fmt.Errorf("%w: checksum mismatch in chunk %d", ErrCorruptGraph, r.nextIndex)
 	default:

@@ -55,7 +55,7 @@ func (s *Store) FindPlaces(ctx context.Context, query places.Query) ([]places.Pl
 	defer cancel()
 	found, err := selectPlaces(s.db.WithContext(ctx), query)
 	if err != nil {
-		return nil, wrapUnavailable(err)
+		return nil, wrapReadError(err)
 	}
 	return found, nil
 }

@@ -118,6 +118,14 @@ func TestFindPlacesEqualsBruteForce(t *testing.T) {
 	}
 }
 
+func TestFindPlacesFailsBeforeTheFirstMigration(t *testing.T) {
+	t.Parallel()
+
+	_, err := storagetest.CreateEmptyDatabase(t).Store.FindPlaces(t.Context(), originQuery)
+
+	assert.ErrorIs(t, err, storage.ErrPendingMigrations)
+}
+
 func TestFindPlacesFailsBeforeTheFirstImport(t *testing.T) {
 	t.Parallel()
 

@@ -34,7 +34,7 @@ func (s *Store) CheckSchema(ctx context.Context) error {
 	}
 	hasPending, err := provider.HasPending(ctx)
 	if err != nil {
-		return wrapUnavailable(err)
+		return wrapReadError(err)
 	}
 	if hasPending {
 		return ErrPendingMigrations

@@ -20,6 +20,8 @@ const (
 	maxConnectionLifetime = 3 * time.Minute
 	// queryTimeout bounds the wait of an HTTP request when MySQL does not respond.
 	queryTimeout = 2 * time.Second
+
+	errorNumberNoSuchTable = 1146
 )
 
 var (
@@ -77,6 +79,10 @@ func (s *Store) Close() error {
 	return s.pool.Close()
 }
 
-func wrapUnavailable(cause error) error {
+// wrapReadError returns ErrPendingMigrations for a missing table, and otherwise ErrUnavailable.
+func wrapReadError(cause error) error {
+	if mysqlError, found := errors.AsType[*mysql.MySQLError](cause); found && mysqlError.Number == errorNumberNoSuchTable {
+		return ErrPendingMigrations
+	}
 	return fmt.Errorf("%w: %w", ErrUnavailable, cause)
 }
