@@ -25,7 +25,7 @@ type PointError struct {
 }
 
 func (e *PointError) Error() string {
-	return fmt.Sprintf("points[%d]: %v", e.Index, e.Err)
+	return fmt.Sprintf("points.%d: %v", e.Index, e.Err)
 }
 
 func (e *PointError) Unwrap() error {

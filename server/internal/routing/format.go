@@ -7,7 +7,8 @@ import (
 	"reflect"
 )
 
-// FormatVersion identifies the layout that Write produces. Increment it when listFields changes.
+// FormatVersion identifies the layout that Write produces. Increment it when the list or the
+// meaning of the fields changes.
 const FormatVersion = 1
 
 const (

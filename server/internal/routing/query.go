@@ -10,8 +10,11 @@ import (
 	"wayside/server/internal/routing/polyline"
 )
 
-// MaxLinePointCount bounds the memory of one request. A 1,500 km route has about 100,000 points.
-const MaxLinePointCount = 1_000_000
+// MaxLinePointCount bounds the memory of one request. A 1,500 km route has up to 150,000 points.
+const MaxLinePointCount = 300_000
+
+// typicalLinePointCount is the size of a day hike in the mountains.
+const typicalLinePointCount = 2048
 
 // FindRoute snaps each of points to the nearest edge that profile can use and returns the route of
 // least weight through them in order. A point that cannot be routed gives a *PointError.
@@ -33,7 +36,7 @@ func (g *Graph) FindRoute(ctx context.Context, profile Profile, points []geo.Coo
 		}
 	}
 
-	var line []polyline.Point
+	line := make([]polyline.Point, 0, typicalLinePointCount)
 	for index := 1; index < len(points); index++ {
 		if err := ctx.Err(); err != nil {
 			return Route{}, err

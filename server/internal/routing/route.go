@@ -46,29 +46,39 @@ func (r Route) AppendJSON(buffer []byte) []byte {
 		if index > 0 {
 			buffer = append(buffer, ',')
 		}
-		buffer = appendDecimal(append(buffer, '['), point.Lat, 1e7)
-		buffer = appendDecimal(append(buffer, ','), point.Lon, 1e7)
-		if point.HasElevation {
-			buffer = appendDecimal(append(buffer, ','), point.ElevationM, 10)
-		} else {
-			buffer = append(buffer, ",null"...)
-		}
+		buffer = appendDegrees(append(buffer, '['), point.Lat)
+		buffer = appendDegrees(append(buffer, ','), point.Lon)
+		buffer = appendElevation(append(buffer, ','), point)
 		buffer = append(buffer, ']')
 	}
 	buffer = strconv.AppendFloat(append(buffer, `],"distanceM":`...), r.DistanceM, 'f', -1, 64)
 	return append(buffer, '}')
 }
 
-// appendDecimal appends value rounded to a multiple of 1/scale, where scale is a power of ten.
-func appendDecimal(buffer []byte, value float64, scale uint32) []byte {
+func appendDegrees(buffer []byte, degrees float64) []byte {
+	buffer, fraction := appendWholePart(buffer, degrees, 1e7)
+	return append(buffer, '.',
+		formatLastDigit(fraction/1e6), formatLastDigit(fraction/1e5), formatLastDigit(fraction/1e4), formatLastDigit(fraction/1e3),
+		formatLastDigit(fraction/100), formatLastDigit(fraction/10), formatLastDigit(fraction))
+}
+
+func appendElevation(buffer []byte, point Point) []byte {
+	if !point.HasElevation {
+		return append(buffer, "null"...)
+	}
+	buffer, fraction := appendWholePart(buffer, point.ElevationM, 10)
+	return append(buffer, '.', formatLastDigit(fraction))
+}
+
+// appendWholePart appends the sign and whole part of value. fraction is the rest, in units of 1/scale.
+func appendWholePart(buffer []byte, value float64, scale uint32) (extended []byte, fraction uint32) {
 	if value < 0 {
 		buffer = append(buffer, '-')
 	}
-	scaled := uint32(math.Round(math.Abs(value) * float64(scale)))
-	buffer = strconv.AppendUint(buffer, uint64(scaled/scale), 10)
-	// Adding scale pads the fraction with zeros, behind a leading 1 that the decimal point replaces.
-	decimalPointIndex := len(buffer)
-	buffer = strconv.AppendUint(buffer, uint64(scale+scaled%scale), 10)
-	buffer[decimalPointIndex] = '.'
-	return buffer
+	scaled := uint32(math.Abs(value)*float64(scale) + 0.5)
+	return strconv.AppendUint(buffer, uint64(scaled/scale), 10), scaled % scale
+}
+
+func formatLastDigit(value uint32) byte {
+	return '0' + byte(value%10)
 }

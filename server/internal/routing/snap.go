@@ -30,6 +30,12 @@ const (
 	snapPreferred              // An edge of the main network or of a real island.
 )
 
+// Indexes of the two ends of an edge.
+const (
+	fromEnd = iota
+	toEnd
+)
+
 // snappedPoint is a point on an edge.
 type snappedPoint struct {
 	edge uint32
@@ -84,12 +90,6 @@ func newSnappedPoint(projection polyline.Projection, edgePoints []polyline.Point
 	}
 	return snapped
 }
-
-// Indexes of the two ends of an edge.
-const (
-	fromEnd = iota
-	toEnd
-)
 
 // traceToEnd returns the geometry from the snapped point to fromEnd or toEnd of its edge.
 func (s snappedPoint) traceToEnd(end int) []polyline.Point {

@@ -13,6 +13,9 @@ import (
 // weightsPerMeter makes a weight a cost in decimetres, so a uint32 holds a cost of 429,000 km.
 const weightsPerMeter = 10
 
+// maxEdgeSegmentCount bounds the geometry that snapping decodes for one candidate edge.
+const maxEdgeSegmentCount = 32
+
 type networkBuilder struct {
 	data        *extractData
 	elevationsM []float32
@@ -36,7 +39,7 @@ func buildNetwork(ctx context.Context, data *extractData, elevationsM []float32)
 		}
 		startIndex := 0
 		for index := 1; index < len(way.nodes); index++ {
-			if isSplitNode[way.nodes[index]] || index == len(way.nodes)-1 {
+			if isSplitNode[way.nodes[index]] || index == len(way.nodes)-1 || index-startIndex == maxEdgeSegmentCount {
 				builder.addEdge(way.nodes[startIndex:index+1], way.wayAttributes)
 				startIndex = index
 			}

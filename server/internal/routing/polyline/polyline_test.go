@@ -26,6 +26,18 @@ func buildIndex(polylines ...[]polyline.Point) (polyline.Index, []uint32) {
 
 func acceptAll(uint32) bool { return true }
 
+func TestMeasureLengthAgreesWithHaversine(t *testing.T) {
+	t.Parallel()
+	random := rand.New(rand.NewPCG(1, 0))
+	for range 10_000 {
+		lat, lon := -89+178*random.Float64(), -179+358*random.Float64()
+		start, end := buildPoint(lat, lon, 0), buildPoint(lat+0.001*random.NormFloat64(), lon+0.001*random.NormFloat64(), 0)
+		expectedM := geo.DistanceM(start.ToDegrees(), end.ToDegrees())
+
+		require.InDelta(t, expectedM, polyline.MeasureLengthM([]polyline.Point{start, end}), 1e-7)
+	}
+}
+
 func TestIndexRestoresExtremePoints(t *testing.T) {
 	t.Parallel()
 	expected := [][]polyline.Point{
