@@ -1,6 +1,7 @@
 import pMap from 'p-map';
 
 import { runWithChildController, throwIfAborted } from '@core/async/abort';
+import { createTaskQueue } from '@core/async/taskQueue';
 import { createTimeSlicer, type TimeSlicer } from '@core/async/timeSlicer';
 import {
   getPointAtDistance,
@@ -88,10 +89,9 @@ async function searchSamples(search: CorridorSearch, signal: AbortSignal) {
   const seenPlaceIds = new Set<string>();
   let completedCount = 0;
 
-  async function searchSample(center: Coordinate): Promise<ProjectedPlace[]> {
-    const sendRequest = () => search.findPlaces({ center, radiusM, categories }, signal);
+  async function projectResponse(places: readonly Place[]): Promise<ProjectedPlace[]> {
     const unseenPlaces: Place[] = [];
-    for (const place of await retryRequest(sendRequest, signal)) {
+    for (const place of places) {
       if (!seenPlaceIds.has(place.placeId)) unseenPlaces.push(place);
       seenPlaceIds.add(place.placeId);
     }
@@ -102,6 +102,17 @@ async function searchSamples(search: CorridorSearch, signal: AbortSignal) {
     return newPlaces;
   }
 
-  const results = await pMap(samples, searchSample, { concurrency: MAX_CONCURRENT_REQUEST_COUNT });
-  return results.flat();
+  // A response is projected outside the request pool, so that the next request starts at once.
+  const enqueueProjection = createTaskQueue();
+  const results: Promise<ProjectedPlace[]>[] = [];
+
+  async function requestSample(center: Coordinate): Promise<void> {
+    throwIfAborted(signal);
+    const sendRequest = () => search.findPlaces({ center, radiusM, categories }, signal);
+    const places = await retryRequest(sendRequest, signal);
+    results.push(enqueueProjection(() => projectResponse(places)));
+  }
+
+  await pMap(samples, requestSample, { concurrency: MAX_CONCURRENT_REQUEST_COUNT });
+  return (await Promise.all(results)).flat();
 }
