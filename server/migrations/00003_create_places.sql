@@ -1,5 +1,6 @@
 -- +goose Up
--- InnoDB clusters rows by primary key, so the places of adjacent cells share pages.
+-- InnoDB clusters rows by primary key, so the places of adjacent cells share pages. It prefetches
+-- the rows of a range only if they have no TEXT column.
 CREATE TABLE places (
   dataset_id INT UNSIGNED NOT NULL,
   cell_key INT UNSIGNED NOT NULL,
@@ -11,8 +12,8 @@ CREATE TABLE places (
   ) NOT NULL,
   lat_e7 INT NOT NULL,
   lon_e7 INT NOT NULL,
-  name TEXT NOT NULL,
-  hours TEXT NOT NULL,
+  name VARCHAR(255) NOT NULL,
+  hours VARCHAR(255) NOT NULL,
   PRIMARY KEY (dataset_id, cell_key, osm_id, osm_type, category)
 ) ENGINE = InnoDB DEFAULT CHARSET = utf8mb4 COLLATE = utf8mb4_bin;
 

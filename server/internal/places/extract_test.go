@@ -1,6 +1,7 @@
 package places_test
 
 import (
+	"strings"
 	"testing"
 
 	"github.com/paulmach/osm"
@@ -128,4 +129,13 @@ func TestOtherRelationTypesAreIgnored(t *testing.T) {
 	builder.addRelation("type=site, historic=castle", builder.addWay(0, 100, ""))
 
 	assert.Empty(t, builder.extractPlaces(t))
+}
+
+func TestNameIsTruncatedToTheMaximumLength(t *testing.T) {
+	t.Parallel()
+	expected := strings.Repeat("é", places.MaxTextLength)
+	var builder extractBuilder
+	builder.addNode(0, "amenity=cafe, name="+expected+"é")
+
+	assert.Equal(t, expected, builder.extractOnlyPlace(t).Name)
 }

@@ -2,6 +2,7 @@
 package places
 
 import (
+	"slices"
 	"strconv"
 
 	"github.com/paulmach/osm"
@@ -28,6 +29,9 @@ const (
 	Museum    Category = "museum"
 )
 
+// MaxTextLength is the limit of Name and Hours in characters, and OpenStreetMap's for a tag value.
+const MaxTextLength = 255
+
 // Place is one OSM object in one category. Name and Hours are empty if the object has no such tag.
 type Place struct {
 	Category   Category
@@ -48,6 +52,16 @@ type Query struct {
 	Center     geo.Coordinate
 	RadiusM    float64
 	Categories []Category
+}
+
+// HasAllCategories reports whether q selects places of every category.
+func (q Query) HasAllCategories() bool {
+	for _, rule := range rules {
+		if !slices.Contains(q.Categories, rule.category) {
+			return false
+		}
+	}
+	return true
 }
 
 // CountByCategory returns the number of places in each category that has any.

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"github.com/paulmach/osm"
 )
@@ -187,7 +188,12 @@ func isNonPotable(tags osm.Tags) bool {
 	return readPotability(tags) != "" && !isPotable(tags)
 }
 
-// readText returns the trimmed value of key without invalid UTF-8, which MySQL rejects.
+// readText returns the trimmed value of key. It removes invalid UTF-8 and the characters after
+// MaxTextLength, either of which MySQL rejects.
 func readText(tags osm.Tags, key string) string {
-	return strings.ToValidUTF8(strings.TrimSpace(tags.Find(key)), "")
+	text := strings.ToValidUTF8(strings.TrimSpace(tags.Find(key)), "")
+	if utf8.RuneCountInString(text) > MaxTextLength {
+		return string([]rune(text)[:MaxTextLength])
+	}
+	return text
 }

@@ -3,6 +3,7 @@ package storage
 import (
 	"cmp"
 	"context"
+	"database/sql"
 	"slices"
 	"strings"
 
@@ -40,64 +41,83 @@ func (s *Store) CheckPlaces(ctx context.Context) error {
 	return err
 }
 
-// FindPlaces returns every place of the active dataset that satisfies query.
+// FindPlaces returns every place of the active dataset that satisfies query. Without a dataset it
+// returns ErrNoDataset, because an empty result would claim that the area has no places.
 func (s *Store) FindPlaces(ctx context.Context, query places.Query) ([]places.Place, error) {
-	// Without a dataset, an empty result would claim that the area has no places. A dataset is only
-	// ever replaced, so one successful check holds for the lifetime of the store.
-	if !s.hasPlaces.Load() {
-		if err := s.CheckPlaces(ctx); err != nil {
-			return nil, err
-		}
-		s.hasPlaces.Store(true)
-	}
-
 	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
 	defer cancel()
-	found, err := selectPlaces(s.db.WithContext(ctx), query)
+	rows, err := selectCandidates(s.db.WithContext(ctx), query)
 	if err != nil {
 		return nil, wrapReadError(err)
-	}
-	return found, nil
-}
-
-// selectPlaces resolves the active dataset in the statement that reads its rows, so the result is
-// complete even if an import replaces and removes that dataset concurrently.
-func selectPlaces(db *gorm.DB, query places.Query) ([]places.Place, error) {
-	var cellConditions []string
-	var cellKeys []any
-	for _, cells := range places.CoverBounds(geo.CoverCircle(query.Center, query.RadiusM)...) {
-		cellConditions = append(cellConditions, "cell_key BETWEEN ? AND ?")
-		cellKeys = append(cellKeys, cells.First, cells.Last)
-	}
-	rows, err := db.Table("places").
-		Select("category, osm_type, osm_id, lat_e7, lon_e7, name, hours").
-		Joins("JOIN active_datasets USING (dataset_id)").
-		Where("kind = ?", kindPlaces).
-		Where(strings.Join(cellConditions, " OR "), cellKeys...).
-		Where("category IN ?", query.Categories).
-		Rows()
-	if err != nil {
-		return nil, err
 	}
 	defer rows.Close()
 
 	var found []places.Place
-	var place places.Place
-	var latE7, lonE7 int64
-	// database/sql converts to types other than string and int64 through reflection and text.
-	columns := []any{
-		(*string)(&place.Category), (*string)(&place.OSMType), &place.OSMID, &latE7, &lonE7, &place.Name, &place.Hours,
-	}
+	var row candidateRow
+	hasDataset := false
 	for rows.Next() {
-		if err := rows.Scan(columns...); err != nil {
-			return nil, err
+		hasDataset = true
+		if err := rows.Scan(&row.category, &row.osmType, &row.osmID, &row.latE7, &row.lonE7, &row.name, &row.hours); err != nil {
+			return nil, wrapReadError(err)
 		}
-		place.Coordinate = geo.CoordinateE7{Lat: int32(latE7), Lon: int32(lonE7)}
-		if geo.DistanceM(query.Center, place.Coordinate.ToDegrees()) <= query.RadiusM {
+		place := row.toPlace()
+		if row.osmID.Valid && geo.DistanceM(query.Center, place.Coordinate.ToDegrees()) <= query.RadiusM {
 			found = append(found, place)
 		}
 	}
-	return found, rows.Err()
+	if err := rows.Err(); err != nil {
+		return nil, wrapReadError(err)
+	}
+	if !hasDataset {
+		return nil, ErrNoDataset
+	}
+	return found, nil
+}
+
+// selectCandidates returns the places of query.Categories in the cells that cover the circle. The
+// result is one row of NULLs if there are none, and no row if no dataset is active.
+//
+// One statement resolves the active dataset and reads its rows, so the result is complete even if an
+// import replaces and removes that dataset concurrently.
+func selectCandidates(db *gorm.DB, query places.Query) (*sql.Rows, error) {
+	boundsList := geo.CoverCircle(query.Center, query.RadiusM)
+	var cellConditions []string
+	var arguments []any
+	for _, cells := range places.CoverBounds(boundsList...) {
+		cellConditions = append(cellConditions, "cell_key BETWEEN ? AND ?")
+		arguments = append(arguments, cells.First, cells.Last)
+	}
+	join := "LEFT JOIN places ON places.dataset_id = active_datasets.dataset_id AND (" + strings.Join(cellConditions, " OR ") + ")"
+	// The first and the last row of cells extend beyond the latitudes that all bounds share.
+	join += " AND lat_e7 BETWEEN ? AND ?"
+	arguments = append(arguments, boundsList[0].Min.ToE7().Lat, boundsList[0].Max.ToE7().Lat)
+	// A list of all categories excludes nothing, but MySQL would still compare it with each row.
+	if !query.HasAllCategories() {
+		join += " AND category IN ?"
+		arguments = append(arguments, query.Categories)
+	}
+	return db.Table("active_datasets").
+		Select("category, osm_type, osm_id, lat_e7, lon_e7, name, hours").
+		Joins(join, arguments...).
+		Where("kind = ?", kindPlaces).
+		Rows()
+}
+
+// candidateRow is one row of selectCandidates.
+type candidateRow struct {
+	category, osmType, name, hours sql.NullString
+	osmID, latE7, lonE7            sql.NullInt64
+}
+
+func (r *candidateRow) toPlace() places.Place {
+	return places.Place{
+		Category:   places.Category(r.category.String),
+		OSMType:    osm.Type(r.osmType.String),
+		OSMID:      r.osmID.Int64,
+		Coordinate: geo.CoordinateE7{Lat: int32(r.latE7.Int64), Lon: int32(r.lonE7.Int64)},
+		Name:       r.name.String,
+		Hours:      r.hours.String,
+	}
 }
 
 func insertPlaces(db *gorm.DB, id DatasetID, allPlaces []places.Place) error {

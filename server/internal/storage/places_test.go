@@ -4,6 +4,7 @@ import (
 	"math"
 	"math/rand/v2"
 	"slices"
+	"strings"
 	"testing"
 
 	"github.com/paulmach/osm"
@@ -65,6 +66,31 @@ func TestFindPlacesReturnsEveryField(t *testing.T) {
 	database := createDatabaseWith(t, storage.Import{Places: expected})
 
 	assert.Equal(t, expected, findPlaces(t, database.Store, originQuery))
+}
+
+func TestTextOfTheMaximumLengthIsStored(t *testing.T) {
+	t.Parallel()
+	text := strings.Repeat("🚲", places.MaxTextLength)
+	expected := []places.Place{{Category: places.Hut, OSMType: osm.TypeNode, Name: text, Hours: text}}
+	database := createDatabaseWith(t, storage.Import{Places: expected})
+
+	assert.Equal(t, expected, findPlaces(t, database.Store, originQuery))
+}
+
+func TestFindPlacesReturnsNothingWithoutAMatch(t *testing.T) {
+	t.Parallel()
+	database := createDatabaseWith(t, storage.Import{})
+
+	assert.Empty(t, findPlaces(t, database.Store, originQuery))
+}
+
+func TestFindPlacesIgnoresRepeatedCategories(t *testing.T) {
+	t.Parallel()
+	categoryCount := len(places.ListCategories())
+	database := createDatabaseWith(t, storage.Import{Places: buildPlaces(categoryCount)})
+	query := places.Query{RadiusM: 1000, Categories: slices.Repeat([]places.Category{places.Water}, categoryCount)}
+
+	assert.Len(t, findPlaces(t, database.Store, query), 1)
 }
 
 func TestFindPlacesDoesNotTruncate(t *testing.T) {
@@ -130,6 +156,18 @@ func TestFindPlacesFailsBeforeTheFirstImport(t *testing.T) {
 	t.Parallel()
 
 	_, err := storagetest.CreateDatabase(t).Store.FindPlaces(t.Context(), originQuery)
+
+	assert.ErrorIs(t, err, storage.ErrNoDataset)
+}
+
+func TestFindPlacesFailsAfterTheDatasetsAreLost(t *testing.T) {
+	t.Parallel()
+	database := createDatabaseWith(t, storage.Import{Places: buildPlaces(1)})
+	require.Len(t, findPlaces(t, database.Store, originQuery), 1)
+	_, err := database.SQL.ExecContext(t.Context(), "DELETE FROM active_datasets")
+	require.NoError(t, err)
+
+	_, err = database.Store.FindPlaces(t.Context(), originQuery)
 
 	assert.ErrorIs(t, err, storage.ErrNoDataset)
 }

@@ -6,7 +6,6 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
-	"sync/atomic"
 	"time"
 
 	"github.com/go-sql-driver/mysql"
@@ -33,9 +32,8 @@ var (
 
 // Store is a connection pool to one database. It is safe for concurrent use.
 type Store struct {
-	db        *gorm.DB
-	pool      *sql.DB
-	hasPlaces atomic.Bool
+	db   *gorm.DB
+	pool *sql.DB
 }
 
 // Open returns a store for dsn. It does not connect, so it succeeds while MySQL is down.
