@@ -30,9 +30,10 @@ type Source interface {
 // Router routes on the most recently loaded graph. A running request keeps the graph that it
 // started with.
 type Router struct {
-	source Source
-	logger *slog.Logger
-	graph  atomic.Pointer[routing.Graph]
+	source      Source
+	logger      *slog.Logger
+	graph       atomic.Pointer[routing.Graph]
+	heapBallast []byte
 
 	// Only RefreshGraph accesses the following fields.
 
@@ -44,7 +45,7 @@ type Router struct {
 
 // NewRouter returns a router without a graph.
 func NewRouter(source Source, logger *slog.Logger) *Router {
-	return &Router{source: source, logger: logger}
+	return &Router{source: source, logger: logger, heapBallast: allocateHeapBallast()}
 }
 
 // FindRoute routes through points without accessing the source.
