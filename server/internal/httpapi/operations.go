@@ -37,6 +37,7 @@ func (o operations) FindRoute(c echo.Context) error {
 	if err != nil {
 		return err
 	}
+	c.Response().Header().Set(echo.HeaderContentLength, strconv.Itoa(len(response)))
 	return c.JSONBlob(http.StatusOK, response)
 }
 

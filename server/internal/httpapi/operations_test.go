@@ -5,6 +5,7 @@ import (
 	"context"
 	"io"
 	"net/http"
+	"strconv"
 	"testing"
 
 	"github.com/paulmach/osm"
@@ -44,6 +45,14 @@ func TestPostRouteReturnsTheLine(t *testing.T) {
 	response := sendRequest(newStubHandler(t, stubServices{route: route}), newPost("/route", routeBody))
 
 	assert.JSONEq(t, `{"line":[[45.9,6.1,448.5],[46,6.2,null]],"distanceM":12.5}`, response.Body.String())
+}
+
+func TestPostRouteStatesItsContentLength(t *testing.T) {
+	t.Parallel()
+
+	response := sendRequest(newStubHandler(t, stubServices{}), newPost("/route", routeBody))
+
+	assert.Equal(t, strconv.Itoa(response.Body.Len()), response.Header().Get("Content-Length"))
 }
 
 func TestPostPlacesPassesTheQuery(t *testing.T) {
