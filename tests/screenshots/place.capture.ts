@@ -15,8 +15,9 @@ import { expect, test } from '../browser/support/test';
 import { captureMapState } from './support/captureMapState';
 import { captureState } from './support/captureState';
 
-const PLACE_WITH_HOURS = 'Dolç i Salat';
-const LONG_NAME = 'Dolç i Salat, the little place with the blue door beside the bridge and chapel';
+const PLACE_WITH_HOURS = 'Burger King';
+const LONG_NAME =
+  'Lunch with Marta at the little place with the blue door beside the bridge and chapel';
 
 /** Returns the sample route ridden out and back `lapCount` times. */
 function buildOutAndBackGpx(lapCount: number): string {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { assembleLine } from '@core/editing/assembleLine';
 import { createDraftFromRoute, createEmptyDraft } from '@core/editing/draft';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findNearestProjection, measureLengthM } from '@core/geometry';
 import type { Coordinate, RoutePoint, Span } from '@core/models';

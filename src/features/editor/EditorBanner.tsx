@@ -28,6 +28,7 @@ export function EditorBanner({ editor: { draft, failure, dispatch } }: { editor:
   return (
     <Banner
       tone="error"
+      icon={null}
       message={isStartOffPath ? t('editor.failure.startOffPath') : failureMessage}
       detail={t(isStartOffPath ? 'editor.failure.startOffPathDetail' : 'editor.failure.reverted')}
       action={{

@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { DraftSummary } from '@core/editing/measureDraft';
 import { MAX_NAME_LENGTH, type Profile } from '@core/models';
 import { useFormatters } from '@features/common/useFormatters';
-import { QuotaNote } from '@features/import/QuotaNote';
+import { NewRouteNotes } from '@features/limits/NewRouteNotes';
 import { getActivityName } from '@i18n/names';
-import { useAccountStore } from '@state/stores';
 import {
   Banner,
   BottomSheet,
   Button,
-  Note,
   RouteThumbnail,
   SheetHeader,
   TextField,
@@ -40,7 +38,6 @@ export function NameRouteSheet({
 }: NameRouteSheetProps) {
   const { t } = useTranslation();
   const { formatDistance, formatRoundedDistance } = useFormatters();
-  const setsHomeRegion = useAccountStore((state) => state.appState.homeRegionCode === null);
   const [typedName, setTypedName] = useState<string | null>(null);
 
   const distance = formatRoundedDistance(summary.lengthM);
@@ -60,7 +57,7 @@ export function NameRouteSheet({
         loading={save.isSaving}
         onPress={submitName}
       />
-      <QuotaNote />
+      <NewRouteNotes />
     </>
   );
 
@@ -82,7 +79,6 @@ export function NameRouteSheet({
         returnKeyType="done"
         onSubmitEditing={submitName}
       />
-      {setsHomeRegion && <Note icon="earth">{t('import.notes.homeRegion')}</Note>}
     </BottomSheet>
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,10 +13,11 @@ import { spacing } from '@ui/tokens';
 interface PassDetailsProps {
   pass: Projection | Stop;
   hours: string | null;
+  passSelector: ReactNode;
 }
 
 /** Where and when the route passes a place, and whether it is open then. */
-export function PassDetails({ pass, hours }: PassDetailsProps) {
+export function PassDetails({ pass, hours, passSelector }: PassDetailsProps) {
   const { t } = useTranslation();
   const { getDistanceParts, getShortDistanceParts } = useFormatters();
   const schedule = useSchedule();
@@ -41,6 +43,7 @@ export function PassDetails({ pass, hours }: PassDetailsProps) {
           {t('place.straightLineNote')}
         </Text>
       </View>
+      {passSelector}
       <OpeningHoursCard hours={hours} arrivalTime={arrivalTime} />
     </>
   );

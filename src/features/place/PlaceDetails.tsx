@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Place, Projection } from '@core/models';
+import { useIsShortScreen } from '@features/routeMap/useIsShortScreen';
 import { useStopActions } from '@features/stops/useStopActions';
 import { getCategoryName, getPlaceName } from '@i18n/names';
 import { Button, ButtonRow, Text } from '@ui/components';
@@ -31,6 +32,7 @@ export function PlaceDetails({
 }: PlaceDetailsProps) {
   const { t } = useTranslation();
   const getButtonIcon = useButtonIcon();
+  const isShortScreen = useIsShortScreen();
   const { addStop } = useStopActions();
   const { detour, requestDetour, cancelDetour } = useDetourPlan(place, projection);
 
@@ -44,6 +46,9 @@ export function PlaceDetails({
       />
     );
   }
+
+  const hasRoomForNote =
+    !isShortScreen && (detour.status === 'idle' || detour.status === 'routing');
 
   function handleAddStop() {
     void addStop(place, projection);
@@ -73,7 +78,7 @@ export function PlaceDetails({
               onPress={requestDetour}
             />
           </ButtonRow>
-          {(detour.status === 'idle' || detour.status === 'routing') && (
+          {hasRoomForNote && (
             <Text variant="caption" color="textSecondary" align="center">
               {t('place.actionsNote')}
             </Text>
@@ -81,8 +86,7 @@ export function PlaceDetails({
         </>
       }
     >
-      <PassDetails pass={projection} hours={place.hours} />
-      {passSelector}
+      <PassDetails pass={projection} hours={place.hours} passSelector={passSelector} />
     </PlaceSheetLayout>
   );
 }

@@ -4,6 +4,7 @@ import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handl
 
 import type { StopCategory } from '@core/models';
 import { useHardwareBack } from '@features/route/useHardwareBack';
+import { useIsShortScreen } from '@features/routeMap/useIsShortScreen';
 import { CategoryIcon, SheetHandle, SheetHeader, SheetSurface } from '@ui/components';
 import { sizes, spacing } from '@ui/tokens';
 
@@ -27,18 +28,25 @@ export function PlaceSheetLayout({
   children,
   footer,
 }: PlaceSheetLayoutProps) {
+  const isShortScreen = useIsShortScreen();
   useHardwareBack(onClose);
   const swipeDown = Gesture.Fling().direction(Directions.DOWN).runOnJS(true).onStart(onClose);
 
   return (
-    <SheetSurface showHandle={false} style={styles.surface}>
+    <SheetSurface showHandle={false} style={[styles.surface, isShortScreen && styles.compact]}>
       <GestureDetector gesture={swipeDown}>
         <View collapsable={false}>
           <SheetHandle />
           <SheetHeader
             title={title}
+            titleVariant={isShortScreen ? 'title' : 'headline'}
             subtitle={subtitle}
-            leading={<CategoryIcon category={category} size={sizes.touchTarget} />}
+            leading={
+              <CategoryIcon
+                category={category}
+                size={isShortScreen ? sizes.chip : sizes.touchTarget}
+              />
+            }
             onClose={onClose}
           />
         </View>
@@ -53,5 +61,6 @@ export function PlaceSheetLayout({
 
 const styles = StyleSheet.create({
   surface: { flexShrink: 1, paddingTop: 0 },
+  compact: { gap: spacing.sm },
   details: { gap: spacing.md, paddingVertical: spacing.xs },
 });

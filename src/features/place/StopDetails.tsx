@@ -58,7 +58,7 @@ export function StopDetails({ stop, passSelector, onClose }: StopDetailsProps) {
           </ButtonRow>
         }
       >
-        <PassDetails pass={stop} hours={stop.hours} />
+        <PassDetails pass={stop} hours={stop.hours} passSelector={passSelector} />
         {stop.note !== null && (
           <InsetCard style={styles.note}>
             <Icon name="note-text-outline" size={20} />
@@ -67,7 +67,6 @@ export function StopDetails({ stop, passSelector, onClose }: StopDetailsProps) {
             </Text>
           </InsetCard>
         )}
-        {passSelector}
       </PlaceSheetLayout>
       <EditStopSheet stop={isEditing ? stop : null} onClose={() => setIsEditing(false)} />
       <RemoveDetourDialog {...dialogProps} />

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { Coordinate } from '@core/models';
 
-import { pressButton, pressTab } from './flows';
+import { pressTab } from './flows';
 import {
   getFeatureCoordinate,
   getPagePoint,
