@@ -55,6 +55,8 @@ export function BrowserMapView({
       minZoom: MIN_ZOOM,
       maxZoom: MAX_ZOOM,
       attributionControl: false,
+      // Each frame of a label fade is slow in a browser without a GPU, as in the browser tests.
+      fadeDuration: 0,
       dragRotate: false,
       touchPitch: false,
     });

@@ -99,6 +99,12 @@ export function convertToCoordinate(point: ScreenPoint, camera: Camera, size: Si
   });
 }
 
+/** Returns the distance between two coordinates in dp. */
+export function measureScreenDistance(from: Coordinate, to: Coordinate, zoom: number): number {
+  const { x, y } = convertToScreenPoint(to, { center: from, zoom }, { width: 0, height: 0 });
+  return Math.hypot(x, y);
+}
+
 function getScale(zoom: number): number {
   return WORLD_SIZE * 2 ** zoom;
 }

@@ -12,13 +12,20 @@ import type { Coordinate } from '@core/models';
 import { i18n } from '@i18n/index';
 import { ServicesContext } from '@state/services';
 import { createStores, StoresContext } from '@state/stores';
-import { buildPlace, buildStop, buildStraightPolyline, ORIGIN } from '@tests/support/fixtures';
+import {
+  buildPlace,
+  buildStop,
+  buildStraightPolyline,
+  offsetCoordinate,
+  ORIGIN,
+} from '@tests/support/fixtures';
 import { pressButton, setOnline } from '@tests/support/flows';
 import {
   failMapStyle,
   getLinePoints,
   getMapStyle,
   getMarkers,
+  getStopMarkers,
   layOutMap,
   loadMap,
   moveMapCamera,
@@ -81,6 +88,13 @@ describe('overlays', () => {
     expect(validateStyleMin(readMountedStyle())).toEqual([]);
   });
 
+  it('set no icon-padding, which the Android binding reads as an array', async () => {
+    await renderCanvas();
+    await loadMap();
+
+    expect(JSON.stringify(readMountedStyle())).not.toContain('icon-padding');
+  });
+
   it('use only bundled images', async () => {
     await renderCanvas({ overlays: { stops: [buildStop({ category: 'other' })] } });
     await loadMap();
@@ -107,7 +121,7 @@ describe('overlays', () => {
 
   it('draw the number of the twelfth stop from two digit images', async () => {
     const stops = Array.from({ length: 12 }, (_, index) => buildStop({ id: `stop-${index + 1}` }));
-    await renderCanvas({ overlays: { stops } });
+    await renderCanvas({ overlays: { stops, selectedStopId: 'stop-12' } });
     await loadMap();
 
     const actualImages = getMarkers('pins', { stopId: 'stop-12' }).map(({ image }) =>
@@ -118,6 +132,21 @@ describe('overlays', () => {
       'marker-digit-1',
       'marker-digit-2',
     ]);
+  });
+
+  it.each([
+    { zoom: 10, expectedIds: ['at-0', 'at-9000'] },
+    { zoom: 15, expectedIds: ['at-0', 'at-100', 'at-9000'] },
+  ])('give a pin only to the stops that have room at zoom $zoom', async ({ zoom, expectedIds }) => {
+    const stops = [0, 100, 9000].map((northM) =>
+      buildStop({ id: `at-${northM}`, ...offsetCoordinate({ northM }) }),
+    );
+    await renderCanvas({ overlays: { stops } });
+    await loadMap();
+
+    await moveMapCamera({ center: ORIGIN, zoom });
+
+    expect(getStopMarkers().map((marker) => marker.stopId)).toEqual(expectedIds);
   });
 
   it('draw a route of 150,000 points to its finish', async () => {
@@ -199,12 +228,12 @@ describe('basemap style', () => {
     expect(getMapStyle()).toBe(services.config.mapStyleUrls.light);
   });
 
-  it('is requested again on Retry', async () => {
+  it('is requested again on Reload map', async () => {
     const { services } = await renderCanvas();
     await layOutMap();
     await failMapStyle();
 
-    await pressButton(/Retry/);
+    await pressButton('Reload map');
     await layOutMap();
 
     expect(getMapStyle()).toBe(services.config.mapStyleUrls.light);
@@ -217,7 +246,7 @@ describe('basemap style', () => {
     await loadMap();
     await moveMapCamera({ center: ORIGIN, zoom: 16 });
 
-    await pressButton(/Retry/);
+    await pressButton('Reload map');
     await layOutMap();
 
     const actualView = screen.UNSAFE_getByType(Camera.type).props.initialViewState;

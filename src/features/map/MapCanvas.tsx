@@ -12,7 +12,6 @@ import { useStore } from 'zustand';
 import {
   convertToCoordinate,
   convertToScreenPoint,
-  type Padding,
   type ScreenPoint,
   type Size,
 } from '@core/map/camera';
@@ -21,18 +20,13 @@ import { useTheme } from '@ui/theme';
 import { BASEMAP_COLORS } from '@ui/tokens';
 
 import { CameraStoreContext, createCameraStore } from './cameraStore';
+import { getFitPadding } from './fitPadding';
 import { MapControls } from './MapControls';
-import { MapFooter } from './MapFooter';
+import { FOOTER_HEIGHT, MapFooter } from './MapFooter';
 import type { MapOverlays, MapPress } from './mapOverlays';
 import { MapSurface } from './MapSurface';
 import { useBasemapStyle } from './useBasemapStyle';
 import { useOverlaySources } from './useOverlaySources';
-
-/** Room around fitted bounds for a pin above them and for the attribution below them. */
-const FIT_MARGINS: Padding = { top: 52, right: 44, bottom: 44, left: 40 };
-
-/** On a small phone, the vertical margins shrink to this share of the uncovered height. */
-const MAX_MARGIN_SHARE = 0.4;
 
 export interface MapCanvasHandle {
   fitBounds(bounds: Bounds): void;
@@ -78,13 +72,15 @@ export function MapCanvas({
   const [size, setSize] = useState<Size | null>(null);
   const [location, setLocation] = useState<Coordinate | null>(null);
   const basemap = useBasemapStyle();
-  const sources = useOverlaySources(overlays, location);
   const zoomLevel = useStore(cameraStore, ({ camera }) => camera && Math.floor(camera.zoom));
+  const sources = useOverlaySources(overlays, { location, zoomLevel: zoomLevel ?? 0 });
+  const spareHeight = (size?.height ?? Infinity) - topInset - bottomInset - FOOTER_HEIGHT;
   const { setViewport, fitBounds, showCoordinate } = cameraStore.getState();
 
   useLayoutEffect(() => {
-    if (size) setViewport({ size, padding: getFitPadding(size, topInset, bottomInset) });
-  }, [size, topInset, bottomInset, setViewport]);
+    if (size)
+      setViewport({ size, padding: getFitPadding(size, { topInset, bottomInset, hasControls }) });
+  }, [size, topInset, bottomInset, hasControls, setViewport]);
 
   useEffect(() => {
     if (zoomLevel !== null) onZoomLevelChange?.(zoomLevel);
@@ -132,12 +128,13 @@ export function MapCanvas({
       <CameraStoreContext value={cameraStore}>{children}</CameraStoreContext>
       <MapFooter
         bottomInset={bottomInset}
+        spareHeight={spareHeight}
         onReloadBasemap={basemap.canRetry ? basemap.retryLoading : null}
       >
         {controlsAccessory}
         {hasControls && (
           <MapControls
-            availableHeight={(size?.height ?? Infinity) - topInset - bottomInset}
+            isRow={spareHeight < 0}
             onFitRoute={routeBounds && (() => fitBounds(routeBounds))}
             onLocationFound={showLocation}
           />
@@ -145,13 +142,6 @@ export function MapCanvas({
       </MapFooter>
     </View>
   );
-}
-
-function getFitPadding({ height }: Size, topInset: number, bottomInset: number): Padding {
-  const uncoveredHeight = Math.max(0, height - topInset - bottomInset);
-  const { top, bottom } = FIT_MARGINS;
-  const scale = Math.min(1, (uncoveredHeight * MAX_MARGIN_SHARE) / (top + bottom));
-  return { ...FIT_MARGINS, top: topInset + top * scale, bottom: bottomInset + bottom * scale };
 }
 
 const styles = StyleSheet.create({

@@ -9,22 +9,19 @@ import { IconButton, Spinner } from '@ui/components';
 import { useTheme } from '@ui/theme';
 import { FLOATING_SHADOW, radii, sizes, spacing } from '@ui/tokens';
 
-const COLUMN_HEIGHT = 2 * sizes.touchTarget + 2 * spacing.md;
-
 interface MapControlsProps {
-  /** The controls form a row when a column does not fit in this height. */
-  availableHeight: number;
+  /** For a map too short for the default column. */
+  isRow: boolean;
   onFitRoute: (() => void) | null;
   onLocationFound(coordinate: Coordinate): void;
 }
 
-export function MapControls({ availableHeight, onFitRoute, onLocationFound }: MapControlsProps) {
+export function MapControls({ isRow, onFitRoute, onLocationFound }: MapControlsProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { location } = useServices();
   const showSnackbar = useSnackbarStore((state) => state.showSnackbar);
   const [isLocating, setIsLocating] = useState(false);
-  const isRow = availableHeight < COLUMN_HEIGHT;
 
   async function locateUser() {
     setIsLocating(true);

@@ -3,10 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
 
+import { useSnackbarStore } from '@state/stores';
 import { applyOpacity } from '@ui/color';
 import { Button, Text } from '@ui/components';
 import { useTheme } from '@ui/theme';
-import { durationsMs, radii, spacing } from '@ui/tokens';
+import { durationsMs, radii, sizes, spacing } from '@ui/tokens';
+
+/** The height with two controls in a column. */
+export const FOOTER_HEIGHT = 2 * sizes.touchTarget + 2 * spacing.md;
+
+const SNACKBAR_CLEARANCE = sizes.row;
 
 const INSET_TRANSITION: CSSTransitionProperties = {
   transitionProperty: 'height',
@@ -16,6 +22,8 @@ const INSET_TRANSITION: CSSTransitionProperties = {
 
 interface MapFooterProps {
   bottomInset: number;
+  /** How far the footer may rise to make way for a snackbar. */
+  spareHeight: number;
   /** Null while the basemap works. */
   onReloadBasemap: (() => void) | null;
   /** The controls, drawn at the right. */
@@ -23,9 +31,11 @@ interface MapFooterProps {
 }
 
 /** The credit shows on the blank style too, because places and routing also come from OSM. */
-export function MapFooter({ bottomInset, onReloadBasemap, children }: MapFooterProps) {
+export function MapFooter({ bottomInset, spareHeight, onReloadBasemap, children }: MapFooterProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hasSnackbar = useSnackbarStore((state) => state.snackbar !== null);
+  const clearance = hasSnackbar ? Math.max(0, Math.min(SNACKBAR_CLEARANCE, spareHeight)) : 0;
   return (
     <View style={styles.frame}>
       <View style={styles.footer}>
@@ -49,7 +59,9 @@ export function MapFooter({ bottomInset, onReloadBasemap, children }: MapFooterP
         </View>
         {children}
       </View>
-      <Animated.View style={[styles.inset, INSET_TRANSITION, { height: bottomInset }]} />
+      <Animated.View
+        style={[styles.inset, INSET_TRANSITION, { height: bottomInset + clearance }]}
+      />
     </View>
   );
 }

@@ -14,13 +14,7 @@ import {
   buildGapLayers,
   buildRouteLayers,
 } from './overlays/lineLayers';
-import {
-  buildSelectedPlacePin,
-  buildStopPin,
-  PIN_LAYERS,
-  SELECTED_PIN_SCALE,
-  serializePins,
-} from './overlays/pinMarkers';
+import { PIN_LAYERS } from './overlays/pinMarkers';
 import { buildPlaceLayers, PLACE_SOURCE_OPTIONS, serializePlaces } from './overlays/placeMarkers';
 import {
   buildLocationLayers,
@@ -29,7 +23,7 @@ import {
   serializeLocation,
   serializeRouteEnds,
 } from './overlays/pointMarkers';
-import { useNewStopScale } from './useNewStopScale';
+import { usePinData } from './usePinData';
 import { useSerializedBatches } from './useSerializedBatches';
 
 export const PLACES_SOURCE_ID = 'places';
@@ -38,7 +32,10 @@ export const PLACES_SOURCE_ID = 'places';
  * Returns every overlay's source, bottom to top. An unused source stays in the list without
  * features, because MapLibre Native puts a layer that is mounted later on top of all others.
  */
-export function useOverlaySources(overlays: MapOverlays, location: Coordinate | null): MapSource[] {
+export function useOverlaySources(
+  overlays: MapOverlays,
+  { location, zoomLevel }: { location: Coordinate | null; zoomLevel: number },
+): MapSource[] {
   const { route, gap, detourLine, dragGuide, places, selectedPlace, editing } = overlays;
   const theme = useTheme();
   const layers = useMemo(() => buildThemeLayers(theme), [theme]);
@@ -80,7 +77,13 @@ export function useOverlaySources(overlays: MapOverlays, location: Coordinate | 
       options: PLACE_SOURCE_OPTIONS,
       hitSlop: 9,
     }),
-    usePinSource(overlays, theme),
+    useSource({
+      id: 'pins',
+      data: usePinData(overlays, zoomLevel),
+      layers: PIN_LAYERS,
+      // While editing, a press goes through a stop to the via point or the line below it.
+      hitSlop: editing ? undefined : 4,
+    }),
     useSource({
       id: 'location',
       data: useMemo(() => serializeLocation(location), [location]),
@@ -124,21 +127,4 @@ function useCorridorSource({ corridor }: MapOverlays, theme: Theme): MapSource {
     data: useSerializedBatches(batches),
     layers: useMemo(() => buildCorridorLayers(theme, searchedM), [theme, searchedM]),
   });
-}
-
-function usePinSource(overlays: MapOverlays, theme: Theme): MapSource {
-  const { stops, selectedStopId, selectedPlace, editing } = overlays;
-  const { newStopId, newStopScale } = useNewStopScale(stops);
-  const data = useMemo(() => {
-    const pins = (stops ?? []).map((stop, index) => {
-      const fullScale = stop.id === selectedStopId ? SELECTED_PIN_SCALE : 1;
-      const scale = stop.id === newStopId ? fullScale * newStopScale : fullScale;
-      return buildStopPin(stop, { stopNumber: index + 1, scale }, theme);
-    });
-    if (selectedPlace) pins.push(buildSelectedPlacePin(selectedPlace.place, theme));
-    // The selected pin is the largest, so this draws it last.
-    return serializePins(pins.sort((first, second) => first.scale - second.scale));
-  }, [stops, selectedStopId, selectedPlace, newStopId, newStopScale, theme]);
-  // While editing, a press goes through a stop to the via point or the line below it.
-  return useSource({ id: 'pins', data, layers: PIN_LAYERS, hitSlop: editing ? undefined : 4 });
 }

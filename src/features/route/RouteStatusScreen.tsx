@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useGoBack } from '@features/common/useGoBack';
 import type { OpenRouteState } from '@state/openRouteState';
 import { useRoutesStore } from '@state/stores';
-import { Button, EmptyState, IconTile, ScreenHeader, Spinner } from '@ui/components';
+import { Button, EmptyState, IconIllustration, ScreenHeader, Spinner } from '@ui/components';
 import { useTheme } from '@ui/theme';
 
 interface RouteStatusScreenProps {
@@ -37,7 +37,7 @@ export function RouteStatusContent({ status, onRetry }: Omit<RouteStatusScreenPr
   if (status === 'missing') {
     return (
       <EmptyState
-        illustration={<IconTile icon="map-marker-off-outline" />}
+        illustration={<IconIllustration icon="map-marker-off-outline" />}
         title={t('routeMap.missing.title')}
         message={t('routeMap.missing.message')}
       >
@@ -52,7 +52,7 @@ export function RouteStatusContent({ status, onRetry }: Omit<RouteStatusScreenPr
   if (status === 'failed') {
     return (
       <EmptyState
-        illustration={<IconTile icon="alert-circle-outline" tone="error" />}
+        illustration={<IconIllustration icon="alert-circle-outline" tone="error" />}
         title={t('routeMap.failed.title')}
         message={t('routeMap.failed.message')}
       >

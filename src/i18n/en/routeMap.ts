@@ -4,14 +4,14 @@ export const routeMapStrings = {
   export: 'Export',
   missing: {
     title: 'This route is gone',
-    message: 'It was deleted, or it was saved on another phone.',
+    message: 'It was deleted from this phone.',
   },
   failed: {
     title: "Couldn't open this route",
     message: 'Nothing has been deleted. Try again in a moment.',
   },
   attribution: '© OpenStreetMap',
-  reloadBasemap: "Map didn't load. Retry",
+  reloadBasemap: 'Reload map',
   fitRoute: 'Show whole route',
   myLocation: 'My location',
   location: {

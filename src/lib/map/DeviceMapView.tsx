@@ -91,6 +91,8 @@ export function DeviceMapView({
   );
 }
 
+const MemoizedLayer = memo(Layer);
+
 interface DeviceSourceProps extends Pick<MapViewProps, 'onPress'> {
   source: MapSource;
   sourcesRef: RefObject<SourceRefs>;
@@ -122,7 +124,7 @@ const DeviceSource = memo(function DeviceSource({
       })}
     >
       {layers.map((layer) => (
-        <Layer key={layer.id} {...layer} />
+        <MemoizedLayer key={layer.id} {...layer} />
       ))}
     </GeoJSONSource>
   );

@@ -58,6 +58,6 @@ export function buildImageLayer(
   return {
     ...layer,
     type: 'symbol',
-    layout: { 'icon-allow-overlap': true, 'icon-padding': 0, ...layer.layout },
+    layout: { 'icon-allow-overlap': true, ...layer.layout },
   };
 }

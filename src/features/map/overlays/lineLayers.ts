@@ -34,8 +34,7 @@ export function buildRouteLayers({ colors }: Theme): MapLayer[] {
         // MapLibre's minimum spacing is the image's width scaled by `text-size`, not `icon-size`.
         'text-size': 1,
         'icon-image': getImageId('circle'),
-        'icon-size': getIconSize(3),
-        'icon-padding': 0,
+        'icon-size': getIconSize(2),
         'icon-allow-overlap': true,
         'icon-rotation-alignment': 'viewport',
       },

@@ -42,6 +42,8 @@ const PLACEMENTS: Record<string, Placement> = {
   icon: { x: 0, y: HEAD_Y, iconSize: getIconSize(16) },
   tipBorder: { x: 0, y: 0, iconSize: getIconSize(7) },
   tip: { x: 0, y: 0, iconSize: getIconSize(4.5) },
+  dotBorder: { x: 0, y: 0, iconSize: getIconSize(9) },
+  dot: { x: 0, y: 0, iconSize: getIconSize(6) },
   badgeBorder: { ...BADGE_OFFSET, iconSize: getIconSize(19) },
   badge: { ...BADGE_OFFSET, iconSize: getIconSize(16) },
   badgeIcon: { ...BADGE_OFFSET, iconSize: getIconSize(10.5) },
@@ -99,6 +101,19 @@ export function buildStopPin(
       { part: 'badgeBorder', name: 'circle', color: colors.surface },
       { part: 'badge', name: 'circle', color: categoryColors[stop.category] },
       { part: 'badgeIcon', name: stop.category, color: colors.onCategory },
+    ],
+  };
+}
+
+/** Stands in for a stop whose pin would pile up on the previous one. */
+export function buildStopDot(stop: StopMarker, { colors }: Theme): Pin {
+  return {
+    coordinate: stop,
+    target: { kind: 'stop', stopId: stop.id },
+    scale: 1,
+    images: [
+      { part: 'dotBorder', name: 'circle', color: colors.surface },
+      { part: 'dot', name: 'circle', color: colors.primary },
     ],
   };
 }
