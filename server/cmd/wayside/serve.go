@@ -64,6 +64,8 @@ func serveAPI(ctx context.Context, settings config.Config, store *storage.Store)
 		return err
 	}
 
+	// Loading a graph also resizes the heap, but a database can have only places.
+	livegraph.ResizeHeap()
 	// The first load precedes listening, so a restarted replica refuses no route request.
 	router.RefreshGraph(ctx)
 	go router.PollSource(ctx, graphPollInterval)

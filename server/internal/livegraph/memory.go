@@ -5,32 +5,30 @@ import (
 	"runtime/debug"
 )
 
-// By default the heap grows to twice its live size before a collection. That would double the memory
-// of a large graph, and start a collection every few dozen requests with a small graph or none. The
-// graph's arrays hold no pointers, so the cost of a collection does not depend on their size.
+// By default the heap grows to twice its live size, which would double the memory of a large graph.
+// The graph's arrays hold no pointers, so frequent collections cost little.
 const (
 	targetHeadroomBytes = 64 << 20
 	minGCPercent        = 10
+	// maxGCPercent bounds the heap when downloads, rather than a small graph, are most of it.
+	maxGCPercent = 200
 )
 
-// allocateHeapBallast sets a minimum heap size, for which the runtime has no setting. The collector
-// counts the result as live, but it occupies no physical memory because it is never written.
-func allocateHeapBallast() []byte {
-	return make([]byte, targetHeadroomBytes)
-}
-
-// loadWithBoundedHeap runs load with minimal headroom, returns the memory of the previous graph to
-// the operating system, and sizes the headroom for the new one.
-func loadWithBoundedHeap(load func() error) error {
-	debug.SetGCPercent(minGCPercent)
-	err := load()
+// ResizeHeap returns unused memory to the operating system and sizes the headroom for the live heap.
+func ResizeHeap() {
 	debug.FreeOSMemory()
 	var statistics runtime.MemStats
 	runtime.ReadMemStats(&statistics)
 	debug.SetGCPercent(computeGCPercent(statistics.HeapAlloc))
-	return err
+}
+
+// loadWithBoundedHeap runs load with minimal headroom, because the heap then holds two graphs.
+func loadWithBoundedHeap(load func() error) error {
+	debug.SetGCPercent(minGCPercent)
+	defer ResizeHeap()
+	return load()
 }
 
 func computeGCPercent(liveBytes uint64) int {
-	return int(max(100*targetHeadroomBytes/liveBytes, minGCPercent))
+	return int(min(max(100*targetHeadroomBytes/liveBytes, minGCPercent), maxGCPercent))
 }

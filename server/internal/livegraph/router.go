@@ -30,10 +30,9 @@ type Source interface {
 // Router routes on the most recently loaded graph. A running request keeps the graph that it
 // started with.
 type Router struct {
-	source      Source
-	logger      *slog.Logger
-	graph       atomic.Pointer[routing.Graph]
-	heapBallast []byte
+	source Source
+	logger *slog.Logger
+	graph  atomic.Pointer[routing.Graph]
 
 	// Only RefreshGraph accesses the following fields.
 
@@ -45,7 +44,7 @@ type Router struct {
 
 // NewRouter returns a router without a graph.
 func NewRouter(source Source, logger *slog.Logger) *Router {
-	return &Router{source: source, logger: logger, heapBallast: allocateHeapBallast()}
+	return &Router{source: source, logger: logger}
 }
 
 // FindRoute routes through points without accessing the source.
