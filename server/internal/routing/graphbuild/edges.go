@@ -72,7 +72,8 @@ func (b *networkBuilder) addEdge(nodes []uint32, attributes wayAttributes) {
 		CanSnap:  !attributes.isFerry,
 	}
 	for profileIndex, factors := range attributes.factors {
-		elevationCostM := profileRules[profileIndex].EvaluateElevationChange(elevationChangeM)
+		elevationCostM := profileRules[profileIndex].EvaluateElevationChange(elevationChangeM) +
+			factors.EvaluateSteepness(elevationChangeM, lengthM)
 		computeWeight := func(factor float64) uint32 {
 			if factor == profile.Blocked {
 				return contraction.InfiniteWeight

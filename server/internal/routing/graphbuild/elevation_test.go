@@ -89,3 +89,25 @@ func TestRouteGoesAroundAHill(t *testing.T) {
 		checkTraces(t, profile, addTerrain(t, source, 100, 250, 400, 250, 100), map[string]string{"AB": detour})
 	}
 }
+
+// buildSlopeMap puts B riseM above A, which is 370 m away along the direct way. The detour is a road.
+func buildSlopeMap(t *testing.T, directTags string, riseM int) asciiMap {
+	t.Helper()
+	source := asciiMap{drawing: longDetourDrawing, ways: tagsByName{direct: directTags, detour: "highway=secondary"}}
+	return addTerrain(t, source, 100, 100+riseM/4, 100+riseM/2, 100+3*riseM/4, 100+riseM)
+}
+
+func TestBikeAvoidsASteepPathInBothDirections(t *testing.T) {
+	t.Parallel()
+	checkTraces(t, bike, buildSlopeMap(t, "highway=path", 80), map[string]string{"AB": detour, "BA": "BDCA"})
+}
+
+func TestBikeUsesAPathWithALowGradient(t *testing.T) {
+	t.Parallel()
+	checkTraces(t, bike, buildSlopeMap(t, "highway=path", 24), map[string]string{"AB": direct})
+}
+
+func TestBikeUsesASteepRoad(t *testing.T) {
+	t.Parallel()
+	checkTraces(t, bike, buildSlopeMap(t, "highway=secondary", 80), map[string]string{"AB": direct})
+}

@@ -81,6 +81,7 @@ func TestBikeAvoidsRoughWays(t *testing.T) {
 		{"highway=track tracktype=grade4", "highway=track tracktype=grade2", detour},
 		{"highway=track smoothness=very_bad", "highway=track", detour},
 		{"highway=path mtb:scale=2", "highway=path", detour},
+		{"highway=path mtb:scale=2+", "highway=path", detour},
 	})
 }
 

@@ -88,4 +88,6 @@ var Bike = &Rules{
 		"wall":                  Blocked,
 	},
 	ascentFactor: 10,
+	// The cyclist dismounts on a steep trail, uphill and downhill. Most trails have no difficulty tag.
+	steepnessFactors: tagTable{"highway": {"path": 60, "footway": 60, "bridleway": 60, "track": 30}},
 }

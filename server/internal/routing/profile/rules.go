@@ -14,6 +14,9 @@ import (
 // Blocked is the factor or cost of something that a profile cannot use.
 var Blocked = math.Inf(1)
 
+// steepGradient is the mean gradient of an edge above which steepnessFactors apply.
+const steepGradient = 0.08
+
 // valueTable maps the values of one key to a factor or a cost.
 type valueTable map[string]float64
 
@@ -42,11 +45,20 @@ type Rules struct {
 	barrierCostsM valueTable
 	// ascentFactor is the cost of one metre of ascent.
 	ascentFactor float64
+	// steepnessFactors gives the cost of one metre of ascent or descent beyond steepGradient. It omits
+	// roads, on which a steep gradient is usually an error of SRTM in a narrow valley.
+	steepnessFactors tagTable
 }
 
 // WayFactors holds the cost of one metre of a way, along its node order and against it.
 type WayFactors struct {
 	Forward, Backward float64
+	steepnessFactor   float64
+}
+
+// EvaluateSteepness returns the additional cost of changeM of ascent plus descent within lengthM.
+func (f WayFactors) EvaluateSteepness(changeM, lengthM float64) (costM float64) {
+	return f.steepnessFactor * max(changeM-steepGradient*lengthM, 0)
 }
 
 // IsRoutable reports whether at least one direction is not blocked.
@@ -67,6 +79,7 @@ func (r *Rules) EvaluateWay(tags osm.Tags, isRouteMember bool) WayFactors {
 	if isRouteMember || slices.ContainsFunc(r.networkKeys, func(key string) bool { return tags.Find(key) == "yes" }) {
 		factor *= r.signedRouteFactor
 	}
+	factors.steepnessFactor = r.steepnessFactors.findLargest(tags, 0)
 	allowed := r.findDirections(tags)
 	if allowed != backwardOnly {
 		factors.Forward = factor
@@ -123,12 +136,12 @@ func (r *Rules) IsSignedRoute(tags osm.Tags) bool {
 }
 
 // findLargest returns the largest entry that matches one of tags, or fallback if none does. A
-// value may be a list, such as "hiking;alpine_hiking".
+// value may be a list, such as "hiking;alpine_hiking". A grade such as "2+" or "2-" counts as "2".
 func (t tagTable) findLargest(tags osm.Tags, fallback float64) float64 {
 	largest := 0.0
 	for _, tag := range tags {
 		for value := range strings.SplitSeq(tag.Value, ";") {
-			largest = max(largest, t[tag.Key][strings.TrimSpace(value)])
+			largest = max(largest, t[tag.Key][strings.Trim(value, " +-")])
 		}
 	}
 	if largest == 0 {
