@@ -41,6 +41,9 @@ async function chooseMenuItem(page: Page, itemName: string) {
   await page.getByRole('menuitem', { name: itemName }).click();
 }
 
+// Without a GPU, leaving a route blocks until the map's queued frames are drawn.
+test.use({ actionTimeout: 90_000, contextOptions: { reducedMotion: 'reduce' } });
+
 test('Routes list', async ({ page }) => {
   test.slow();
   await openApp(page);

@@ -58,7 +58,7 @@ function MenuContent({ target, onRename, onDuplicate, onDelete }: MenuContentPro
   const menuTop = topBelowCard + menuHeight <= maxBottom ? topBelowCard : topAboveCard;
 
   return (
-    <Animated.View style={[styles.layer, fadeStyle]}>
+    <Animated.View pointerEvents="box-none" style={[styles.layer, fadeStyle]}>
       <View aria-hidden style={[styles.card, { top: card.top }]}>
         <RouteCard route={target.route} showProfile={target.showProfile} />
       </View>
@@ -103,7 +103,7 @@ function MenuItem({ icon, label, color, onPress }: MenuItemProps) {
 }
 
 const styles = StyleSheet.create({
-  layer: { flex: 1, pointerEvents: 'box-none' },
+  layer: { flex: 1 },
   card: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'none' },
   menu: {
     position: 'absolute',

@@ -2,20 +2,15 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { playHaptic } from '../haptics';
 import { useFadeStyle } from '../motion';
 import { type ThemeColor, useTheme } from '../theme';
 import { durationsMs, FLOATING_SHADOW, radii, sizes, spacing } from '../tokens';
 import { SMALL_CONTROL_HIT_SLOP } from './Button';
+import { Choice, type ChoiceProps } from './Choice';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
 
-interface ChipProps extends Omit<TouchableProps, 'children' | 'onPress'> {
-  label: string;
-  onPress: () => void;
-  /** Leave undefined for a button. A chip with a `selected` value has the radio role by default. */
-  selected?: boolean;
+interface ChipProps extends ChoiceProps {
   icon?: IconName;
   /** Replaces `icon`. */
   leading?: ReactNode;
@@ -28,7 +23,6 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'onPress'> {
 
 export function Chip({
   label,
-  onPress,
   selected,
   icon,
   leading,
@@ -41,18 +35,11 @@ export function Chip({
   const { colors, resolveColor } = useTheme();
   const borderFadeStyle = useFadeStyle(selected === true, durationsMs.chip);
 
-  function handlePress() {
-    playHaptic('selection');
-    onPress();
-  }
-
   return (
-    <Touchable
-      role={selected === undefined ? 'button' : 'radio'}
-      aria-label={label}
-      aria-checked={selected}
+    <Choice
+      label={label}
+      selected={selected}
       hitSlop={{ top: SMALL_CONTROL_HIT_SLOP, bottom: SMALL_CONTROL_HIT_SLOP }}
-      onPress={handlePress}
       style={[
         styles.chip,
         { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
@@ -68,7 +55,7 @@ export function Chip({
       <Text variant="label">{label}</Text>
       {selected && <Icon name="check-bold" size={15} color={accentColor} />}
       {!selected && trailingIcon && <Icon name={trailingIcon} size={16} color="textSecondary" />}
-    </Touchable>
+    </Choice>
   );
 }
 

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { blendColors } from '../color';
-import { playHaptic } from '../haptics';
 import { useTheme } from '../theme';
 import { radii, sizes, spacing } from '../tokens';
 import { Badge } from './Badge';
+import { Choice } from './Choice';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 export function RadioIndicator({ selected }: { selected: boolean }) {
   return selected ? (
@@ -36,7 +35,6 @@ export function OptionCard({
   badge,
   trailing,
   selected,
-  onPress,
   ...props
 }: OptionCardProps) {
   const { colors } = useTheme();
@@ -48,18 +46,11 @@ export function OptionCard({
       }
     : { borderWidth: 1, borderColor: colors.outlineVariant };
 
-  function handlePress() {
-    playHaptic('selection');
-    onPress?.();
-  }
-
   return (
-    <Touchable
-      role="radio"
-      aria-label={title}
-      aria-checked={selected}
+    <Choice
+      label={title}
+      selected={selected}
       accessibilityHint={subtitle}
-      onPress={handlePress}
       style={styles.card}
       {...props}
     >
@@ -77,7 +68,7 @@ export function OptionCard({
         ) : null}
       </View>
       {trailing}
-    </Touchable>
+    </Choice>
   );
 }
 

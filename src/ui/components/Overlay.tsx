@@ -120,7 +120,7 @@ export function Overlay({ visible, onClose, children }: OverlayProps) {
         style={[styles.fill, !isOpen && styles.inert]}
       >
         <Scrim isOpen={isOpen} onPress={onClose} />
-        <KeyboardAvoidingView behavior="padding" style={styles.content}>
+        <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.fill}>
           <View style={styles.content}>
             <IsOverlayOpenContext value={isOpen}>
               <RetainedContent isOpen={isOpen}>{children}</RetainedContent>

@@ -1,11 +1,10 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { playHaptic } from '../haptics';
 import { useTheme } from '../theme';
 import { FLOATING_SHADOW, radii, sizes, spacing } from '../tokens';
+import { Choice } from './Choice';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> {
   /** The accessibility label of the group. */
@@ -32,12 +31,6 @@ export function SegmentedControl<Value extends string | number>({
   const { colors } = useTheme();
   const backgroundColor = floating ? colors.surface : colors.surfaceVariant;
 
-  function selectValue(nextValue: Value) {
-    if (nextValue === value) return;
-    playHaptic('selection');
-    onChange(nextValue);
-  }
-
   return (
     <View
       role="radiogroup"
@@ -48,14 +41,13 @@ export function SegmentedControl<Value extends string | number>({
         const isSelected = option.value === value;
         const color = isSelected ? 'onPrimary' : 'textSecondary';
         return (
-          <Touchable
+          <Choice
             key={option.value}
-            role="radio"
-            aria-label={option.label}
-            aria-checked={isSelected}
+            label={option.label}
+            selected={isSelected}
             disabled={disabled}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
-            onPress={() => selectValue(option.value)}
+            onPress={isSelected ? undefined : () => onChange(option.value)}
             style={[
               styles.segment,
               floating && styles.floatingSegment,
@@ -66,7 +58,7 @@ export function SegmentedControl<Value extends string | number>({
             <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.4}>
               {option.label}
             </Text>
-          </Touchable>
+          </Choice>
         );
       })}
     </View>

@@ -1,18 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { playHaptic } from '../haptics';
 import { type ThemeColor, useTheme } from '../theme';
 import { radii, sizes } from '../tokens';
+import { Choice, type ChoiceProps } from './Choice';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
 
-interface TileProps extends Omit<TouchableProps, 'children' | 'onPress'> {
-  label: string;
-  onPress: () => void;
-  /** Leave undefined for a button. A tile with a `selected` value has the radio role by default. */
-  selected?: boolean;
+interface TileProps extends ChoiceProps {
   /** Gives the compact tile, with a small label. */
   icon?: IconName;
   /** Drawn above the label, in place of `icon`. */
@@ -26,7 +21,6 @@ interface TileProps extends Omit<TouchableProps, 'children' | 'onPress'> {
 /** One choice in a row of equally wide tiles. */
 export function Tile({
   label,
-  onPress,
   selected,
   icon,
   leading,
@@ -43,20 +37,8 @@ export function Tile({
     borderColor: resolveColor(selected ? accentColor : 'background'),
   };
 
-  function handlePress() {
-    playHaptic('selection');
-    onPress();
-  }
-
   return (
-    <Touchable
-      role={selected === undefined ? 'button' : 'radio'}
-      aria-label={label}
-      aria-checked={selected}
-      onPress={handlePress}
-      style={[styles.tile, colorStyle, style]}
-      {...props}
-    >
+    <Choice label={label} selected={selected} style={[styles.tile, colorStyle, style]} {...props}>
       {icon ? <Icon name={icon} size={22} color={contentColor} /> : leading}
       <Text
         variant={icon ? 'captionStrong' : 'label'}
@@ -68,7 +50,7 @@ export function Tile({
       {trailingIcon && (
         <Icon name={trailingIcon} size={14} color={contentColor} style={styles.trailingIcon} />
       )}
-    </Touchable>
+    </Choice>
   );
 }
 
