@@ -25,7 +25,11 @@ export default defineConfig<AppOptions>({
     locale: 'en-GB',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-quic'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      // Headless Chromium emulates the GPU, which is slower than drawing the page in software.
+      args: ['--disable-gpu-rasterization', '--disable-gpu-compositing', '--disable-quic'],
+    },
   },
   projects: [
     { name: 'flows', testDir: 'tests/browser', testMatch: '*.spec.ts' },
