@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DEVICE_STOP_LIMIT, isOffRoute, MAX_ON_ROUTE_DISTANCE_M } from '@core/formats/exportRoute';
+import { isOffRoute, MAX_ON_ROUTE_DISTANCE_M } from '@core/formats/exportRoute';
 import { GPX_PRESETS } from '@core/formats/receivers';
 import type { ExportFormat, GpxReceiver, Stop } from '@core/models';
 import { useFormatters } from '@features/common/useFormatters';
-import { Banner, Note } from '@ui/components';
+import { Note } from '@ui/components';
 import { spacing } from '@ui/tokens';
 
 interface ExportNotesProps {
@@ -23,34 +23,25 @@ function selectOffRouteAdvice(format: ExportFormat, receiver: GpxReceiver) {
 export function ExportNotes({ format, receiver, stops }: ExportNotesProps) {
   const { t } = useTranslation();
   const { formatHeight } = useFormatters();
-  const isForDevices = format !== 'kml';
   const offRouteCount = stops.filter(isOffRoute).length;
 
   return (
-    <>
-      {isForDevices && stops.length >= DEVICE_STOP_LIMIT && (
-        <Banner
-          message={t('export.manyStops.message', { count: stops.length })}
-          detail={t('export.manyStops.detail', { limit: DEVICE_STOP_LIMIT })}
-        />
+    <View style={styles.notes}>
+      {format === 'fit' && stops.length > 0 && (
+        <Note icon="flag-outline">{t('export.effects.fit')}</Note>
       )}
-      <View style={styles.notes}>
-        {format === 'fit' && stops.length > 0 && (
-          <Note icon="flag-outline">{t('export.effects.fit')}</Note>
-        )}
-        {isForDevices && offRouteCount > 0 && (
-          <Note icon="sign-direction">
-            {t('export.offRoute.count', {
-              advice: t(`export.offRoute.${selectOffRouteAdvice(format, receiver)}`),
-              count: offRouteCount,
-              // formatShortDistance would round the threshold to tens.
-              distance: formatHeight(MAX_ON_ROUTE_DISTANCE_M),
-            })}
-          </Note>
-        )}
-        <Note>{t('export.receiverDecides')}</Note>
-      </View>
-    </>
+      {format !== 'kml' && offRouteCount > 0 && (
+        <Note icon="sign-direction">
+          {t('export.offRoute.count', {
+            advice: t(`export.offRoute.${selectOffRouteAdvice(format, receiver)}`),
+            count: offRouteCount,
+            // formatShortDistance would round the threshold to tens.
+            distance: formatHeight(MAX_ON_ROUTE_DISTANCE_M),
+          })}
+        </Note>
+      )}
+      <Note>{t('export.receiverDecides')}</Note>
+    </View>
   );
 }
 

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DEVICE_STOP_LIMIT } from '@core/formats/exportRoute';
 import { useFormatters } from '@features/common/useFormatters';
 import { useOpenRouteStore } from '@state/stores';
-import { BottomSheet, Button, RouteThumbnail, SheetHeader, Text } from '@ui/components';
+import { Banner, BottomSheet, Button, RouteThumbnail, SheetHeader, Text } from '@ui/components';
 import { spacing } from '@ui/tokens';
 
 import { ExportNotes } from './ExportNotes';
@@ -57,6 +58,12 @@ export function ExportSheet({ visible, onClose }: ExportSheetProps) {
           </View>
         </View>
       </View>
+      {stops.length >= DEVICE_STOP_LIMIT && (
+        <Banner
+          message={t('export.manyStops.message', { count: stops.length })}
+          detail={t('export.manyStops.detail', { limit: DEVICE_STOP_LIMIT })}
+        />
+      )}
       <FormatOptions
         format={format}
         receiver={receiver}

@@ -1,91 +1,88 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { ACTIVITIES, ApiError, MAX_NAME_LENGTH } from '@core/models';
+import { ACTIVITIES, MAX_NAME_LENGTH } from '@core/models';
 import { DiscardGuard } from '@features/common/DiscardGuard';
-import { OfflineBanner } from '@features/common/OfflineBanner';
-import { useErrorMessage } from '@features/common/useErrorMessage';
-import { LimitSheet } from '@features/limits/LimitSheet';
+import { RoutePreviewMap } from '@features/map/RoutePreviewMap';
 import { getActivityName } from '@i18n/names';
 import type { ImportPreview } from '@state/importStore';
-import { useNetworkStore } from '@state/stores';
-import { Button, ErrorSheet, Icon, SheetSurface, TextField, Tile } from '@ui/components';
-import { ACTIVITY_ICONS, spacing } from '@ui/tokens';
+import { IconButton, SheetBackground, TextField, Tile } from '@ui/components';
+import { ACTIVITY_ICONS, radii, sizes, spacing } from '@ui/tokens';
 
+import { ConfirmBar } from './ConfirmBar';
 import { PreviewDetails } from './PreviewDetails';
-import { QuotaNote } from './QuotaNote';
+import { SaveResultSheets } from './SaveResultSheets';
 import { useImportForm } from './useImportForm';
 
+/** On a small phone, or with the keyboard open, the map scrolls away with the fields. */
 export function ImportForm({ preview }: { preview: ImportPreview }) {
   const { t } = useTranslation();
-  const getErrorMessage = useErrorMessage();
-  const isOnline = useNetworkStore((state) => state.isOnline);
   const form = useImportForm(preview);
-  const { saveState } = form;
-  const error = saveState.status === 'failed' ? saveState.error : null;
+  const nameInputRef = useRef<TextInput>(null);
 
   return (
-    <SheetSurface showHandle={false} style={styles.surface}>
-      <ScrollView
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={sizes.field}
+        bounces={false}
         keyboardShouldPersistTaps="handled"
-        style={styles.scrollView}
-        contentContainerStyle={styles.fields}
+        contentContainerStyle={styles.content}
       >
-        <TextField
-          label={t('import.name')}
-          value={form.name}
-          onChangeText={form.setName}
-          maxLength={MAX_NAME_LENGTH}
-          readOnly={form.isBusy}
-          enterKeyHint="done"
-          error={form.isNameMissing ? t('common.errors.nameRequired') : null}
-          trailing={<Icon name="pencil-outline" size={20} color="textSecondary" />}
-        />
-        <View role="radiogroup" aria-label={t('import.activity')} style={styles.activities}>
-          {ACTIVITIES.map((activity) => (
-            <Tile
-              key={activity}
-              label={getActivityName(activity)}
-              icon={ACTIVITY_ICONS[activity]}
-              selected={activity === form.activity}
-              disabled={form.isBusy}
-              onPress={() => form.setActivity(activity)}
-            />
-          ))}
+        <View style={styles.map}>
+          <RoutePreviewMap points={preview.polyline.points} bottomInset={radii.sheet} />
         </View>
-        <PreviewDetails preview={preview} />
-      </ScrollView>
-      <OfflineBanner />
-      <View style={styles.footer}>
-        <Button
-          label={t('common.confirm')}
-          disabled={!isOnline || form.isNameMissing}
-          loading={form.isBusy}
-          onPress={form.saveRoute}
-        />
-        <QuotaNote />
-      </View>
-
-      <LimitSheet
-        violation={saveState.status === 'blocked' ? saveState.violation : null}
-        onClose={form.resumeEditing}
-      />
-      <ErrorSheet
-        visible={saveState.status === 'failed'}
-        title={t('import.errors.titles.save')}
-        message={error instanceof ApiError ? getErrorMessage(error) : t('import.errors.saveFailed')}
-        action={{ label: t('common.tryAgain'), onPress: form.saveRoute }}
+        <View style={styles.fields}>
+          <SheetBackground />
+          <TextField
+            ref={nameInputRef}
+            label={t('import.name')}
+            value={form.name}
+            onChangeText={form.setName}
+            maxLength={MAX_NAME_LENGTH}
+            readOnly={form.isBusy}
+            enterKeyHint="done"
+            error={form.isNameMissing ? t('common.errors.nameRequired') : null}
+            trailing={
+              <IconButton
+                icon="pencil-outline"
+                label={t('import.editName')}
+                color="textSecondary"
+                onPress={() => nameInputRef.current?.focus()}
+              />
+            }
+          />
+          <View role="radiogroup" aria-label={t('import.activity')} style={styles.activities}>
+            {ACTIVITIES.map((activity) => (
+              <Tile
+                key={activity}
+                label={getActivityName(activity)}
+                icon={ACTIVITY_ICONS[activity]}
+                selected={activity === form.activity}
+                disabled={form.isBusy}
+                onPress={() => form.setActivity(activity)}
+              />
+            ))}
+          </View>
+          <PreviewDetails preview={preview} />
+        </View>
+      </KeyboardAwareScrollView>
+      <ConfirmBar disabled={form.isNameMissing} loading={form.isBusy} onConfirm={form.saveRoute} />
+      <SaveResultSheets
+        saveState={form.saveState}
+        onRetry={form.saveRoute}
         onClose={form.resumeEditing}
       />
       <DiscardGuard hasChanges={form.hasUnsavedText} />
-    </SheetSurface>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  surface: { flexShrink: 1 },
-  scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  fields: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  content: { flexGrow: 1 },
+  // The map continues behind the rounded corners of the fields' background.
+  map: { flex: 1, minHeight: 132, marginBottom: -radii.sheet },
+  fields: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: 20 },
   activities: { flexDirection: 'row', gap: spacing.sm },
-  footer: { gap: spacing.sm },
 });

@@ -7,7 +7,7 @@ import { advanceTime, renderApp, type RenderAppOptions } from '@tests/support/re
 import { GPX_TRACK, TWO_TRACK_POINTS, wrapTrackPoints } from '@tests/support/routeDocuments';
 import { buildGpx } from '@tests/support/routeFiles';
 
-const HOME_REGION_NOTE = 'The start of this route sets your home region.';
+const HOME_REGION_NOTE = 'The start of this route sets your home region';
 
 async function renderPreview(gpx = buildGpx(), options?: RenderAppOptions) {
   const services = await renderApp(options);

@@ -1,14 +1,11 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { resamplePolyline } from '@core/geometry';
 import { useFormatters } from '@features/common/useFormatters';
 import { formatCount } from '@i18n/formatters';
 import type { ImportPreview } from '@state/importStore';
-import { useAccountStore } from '@state/stores';
 import { Banner, ElevationProfile, Note, StatRow } from '@ui/components';
-import { spacing } from '@ui/tokens';
 
 const PROFILE_SAMPLE_COUNT = 200;
 const MIN_REPORTED_GAP_LENGTH_M = 1000;
@@ -17,7 +14,6 @@ const MIN_REPORTED_GAP_LENGTH_M = 1000;
 export function PreviewDetails({ preview }: { preview: ImportPreview }) {
   const { t } = useTranslation();
   const format = useFormatters();
-  const setsHomeRegion = useAccountStore((state) => state.appState.homeRegionCode === null);
   const { polyline, waypoints, gapLengthM, skippedPointCount } = preview;
   const { lengthM, ascentM, points } = polyline;
   const samples = useMemo(() => resamplePolyline(polyline, PROFILE_SAMPLE_COUNT), [polyline]);
@@ -48,20 +44,11 @@ export function PreviewDetails({ preview }: { preview: ImportPreview }) {
       {ascentM !== null && (
         <ElevationProfile samples={samples} units={format.units} height={48} showDistanceAxis />
       )}
-      {(waypoints.length > 0 || setsHomeRegion) && (
-        <View style={styles.notes}>
-          {waypoints.length > 0 && (
-            <Note icon="map-marker-outline">
-              {t('import.notes.waypoints', { count: waypoints.length })}
-            </Note>
-          )}
-          {setsHomeRegion && <Note icon="earth">{t('import.notes.homeRegion')}</Note>}
-        </View>
+      {waypoints.length > 0 && (
+        <Note icon="map-marker-outline">
+          {t('import.notes.waypoints', { count: waypoints.length })}
+        </Note>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  notes: { gap: spacing.xs },
-});

@@ -12,7 +12,7 @@ import { useShowSavedRoute } from './useShowSavedRoute';
 // With nothing else to go by, a route longer than a long day's hike is taken for a ride.
 const MAX_DEFAULT_HIKE_LENGTH_M = 35_000;
 
-type SaveState = SaveResult | { status: 'editing' | 'saving' };
+export type SaveState = SaveResult | { status: 'editing' | 'saving' };
 
 export function useImportForm(preview: ImportPreview) {
   const { polyline, source, waypoints } = preview;

@@ -21,7 +21,7 @@ export const exportStrings = {
     osmand: 'OsmAnd',
   },
   effects: {
-    any: 'Stops keep their full names, notes and positions.',
+    any: 'Stops keep their full names and positions.',
     garmin: MOVED_STOPS_EFFECT,
     wahoo: MOVED_STOPS_EFFECT,
     coros: MOVED_STOPS_EFFECT,
@@ -44,7 +44,7 @@ export const exportStrings = {
   receiverDecides: 'The receiving app decides how stops are shown.',
   share: 'Share {{format}} file',
   sharingUnavailable: {
-    message: "Sharing isn't available on this device",
+    message: "Sharing isn't available",
     detail: "{{fileName}} stays in the app's folder.",
   },
   failed: {

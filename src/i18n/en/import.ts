@@ -1,6 +1,7 @@
 export const importStrings = {
   title: 'Import route',
   name: 'Name',
+  editName: 'Edit name',
   activity: 'Activity',
   stats: { distance: 'Distance', ascent: 'Ascent', points: 'Points' },
   notes: {
@@ -9,8 +10,8 @@ export const importStrings = {
     gaps: '{{distance}} of this route is straight lines that join separate tracks.',
     skippedPoints_one: '{{count}} point without a valid position is left out.',
     skippedPoints_other: '{{count, number}} points without a valid position are left out.',
-    homeRegion: 'The start of this route sets your home region.',
   },
+  homeRegion: 'The start of this route sets your home region',
   quota: {
     remaining_one: 'Uses your last remaining free route',
     remaining_other: 'Uses 1 of your {{count}} remaining free routes',
@@ -49,7 +50,7 @@ export const importStrings = {
       truncated: 'This file is incomplete. Download or export it again.',
       malformed: 'This file is damaged. Download or export it again.',
       invalidCoordinates: "Its positions aren't valid latitudes and longitudes.",
-      noPoints: 'It has no positions. It may have been recorded indoors or without GPS.',
+      noPoints: 'It has no track or line with GPS positions.',
       onePoint: 'A route needs at least 2 points.',
       waypointsOnly: 'It has only waypoints, with no track or route between them.',
       networkLinkOnly: 'It only links to an online map. Export that map again with its data.',

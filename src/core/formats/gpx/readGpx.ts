@@ -9,11 +9,7 @@ import { visitElements, type XmlDialect } from '../xml/visitElements';
 import { getChildText, removeComments, type XmlElement } from '../xml/xmlElement';
 
 // Times and sensor values are most of a recording, so the content of trkpt is only searched for ele.
-const GPX_DIALECT: XmlDialect = {
-  unparsedNames: ['trkpt'],
-  descriptionName: 'desc',
-  boundaryPattern: /<(?:[\w.-]+:)?(?:trkpt|rtept|rpt|wpt)[\s/>]/,
-};
+const GPX_DIALECT: XmlDialect = { unparsedName: 'trkpt', descriptionName: 'desc' };
 const ELEVATION_PATTERN = /<(?:[\w.-]+:)?ele(?:\s[^<>]*)?>\s*(?:<!\[CDATA\[)?([^<\]]*)/;
 
 // The type of a track is free text: "cycling", "mountain_biking", "Ride", "trail_running".

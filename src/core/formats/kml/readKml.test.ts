@@ -44,6 +44,14 @@ describe('KML coordinates', () => {
     });
   });
 
+  it('counts a Point without numbers as skipped', async () => {
+    const point = '<Placemark><Point><coordinates>,,0</coordinates></Point></Placemark>';
+
+    const actual = await parseText(`<kml>${point}${buildLinePlacemark()}</kml>`);
+
+    expect(actual).toMatchObject({ waypoints: [], skippedPointCount: 1 });
+  });
+
   it('reads every tuple of a list that spans many slices', async () => {
     const expected = Array.from({ length: 5000 }, (_, index) => ({
       lon: 7 + index / 7000,

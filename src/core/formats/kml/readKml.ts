@@ -10,12 +10,7 @@ import { visitElements, type XmlDialect } from '../xml/visitElements';
 import { getChildText, type XmlElement } from '../xml/xmlElement';
 import { readTuples } from './readTuples';
 
-// One coordinates element can be most of a file, so a slice may also start inside a list of numbers.
-const KML_DIALECT: XmlDialect = {
-  unparsedNames: [],
-  descriptionName: 'description',
-  boundaryPattern: /<|[-\d\s.,]{256}/,
-};
+const KML_DIALECT: XmlDialect = { descriptionName: 'description' };
 
 const XML_PROGRESS_SHARE = 0.5;
 
@@ -79,28 +74,46 @@ async function readGeometries(geometries: readonly XmlElement[], reportProgress:
   const linePolyline = new PolylineBuilder();
   const waypoints: Waypoint[] = [];
   for (const [index, geometry] of geometries.entries()) {
-    const text = getChildText(geometry, 'coordinates');
     const reportTupleProgress: ReportProgress = (fraction) =>
       reportProgress((index + fraction) / geometries.length);
 
-    if (geometry.name === 'LineString') {
-      await readTuples(
-        text,
-        (lat, lon, ele) => linePolyline.addPoint(lat, lon, ele),
-        reportTupleProgress,
-      );
-      linePolyline.endSection();
-    } else {
-      const name = readName(getPlacemarkText(geometry, 'name'));
-      const note = readNote(getPlacemarkText(geometry, 'description'));
-      await readTuples(
-        text,
-        (lat, lon) => waypoints.push({ name, note, lat, lon }),
-        reportTupleProgress,
-      );
-    }
+    if (geometry.name === 'LineString') await addLine(linePolyline, geometry, reportTupleProgress);
+    else await addWaypoint(waypoints, geometry, reportTupleProgress);
   }
   return { linePolyline, waypoints };
+}
+
+async function addLine(
+  polyline: PolylineBuilder,
+  line: XmlElement,
+  reportProgress: ReportProgress,
+): Promise<void> {
+  const addPoint = (lat: number, lon: number, ele: number) => polyline.addPoint(lat, lon, ele);
+  const isComplete = await readTuples(getChildText(line, 'coordinates'), addPoint, reportProgress);
+  if (!isComplete) {
+    throw new RouteFileError(
+      'invalidCoordinates',
+      'LineString must hold lon,lat[,altitude] tuples',
+    );
+  }
+  polyline.endSection();
+}
+
+async function addWaypoint(
+  waypoints: Waypoint[],
+  point: XmlElement,
+  reportProgress: ReportProgress,
+): Promise<void> {
+  const name = readName(getPlacemarkText(point, 'name'));
+  const note = readNote(getPlacemarkText(point, 'description'));
+  const addPosition = (lat: number, lon: number) => waypoints.push({ name, note, lat, lon });
+  const isComplete = await readTuples(
+    getChildText(point, 'coordinates'),
+    addPosition,
+    reportProgress,
+  );
+  // An unreadable Point counts as skipped, and the rest of the file still opens.
+  if (!isComplete) addPosition(NaN, NaN);
 }
 
 /** Returns the text of the child `name` of the Placemark that encloses `geometry`. */

@@ -2,7 +2,6 @@ import { measureDistanceM } from '@core/geometry';
 
 import { parseDecimal } from '../decimal';
 import type { ReportProgress } from '../progress';
-import { RouteFileError } from '../routeFileError';
 
 const TUPLES_PER_PROGRESS_REPORT = 1024;
 const LAYOUT_SAMPLE_LENGTH = 512;
@@ -19,12 +18,15 @@ const TUPLE_PATTERNS = {
   decimalComma: /\s*(-?\d+,\d+), ?(-?\d+,\d+)(?:, ?(-?\d+(?:,\d+)?))?(?!\S)/,
 };
 
-/** Calls `onTuple` for each position in a coordinates element. `ele` is NaN when it is absent. */
+/**
+ * Calls `onTuple` for each position in a coordinates element, with NaN for an absent `ele`.
+ * Resolves to false when it stops at text that is not a tuple.
+ */
 export async function readTuples(
   text: string,
   onTuple: (lat: number, lon: number, ele: number) => void,
   reportProgress: ReportProgress,
-): Promise<void> {
+): Promise<boolean> {
   const pattern = new RegExp(detectTuplePattern(text), 'y');
   let readLength = 0;
   let tupleCount = 0;
@@ -35,9 +37,7 @@ export async function readTuples(
     onTuple(parseDecimal(match[2]), parseDecimal(match[1]), parseDecimal(match[3]));
     readLength = pattern.lastIndex;
   }
-  if (/\S/.test(text.slice(readLength))) {
-    throw new RouteFileError('invalidCoordinates', `Tuple ${tupleCount} is not lon,lat[,altitude]`);
-  }
+  return !/\S/.test(text.slice(readLength));
 }
 
 /** Infers the layout of the whole list from its first run of comma-separated values. */

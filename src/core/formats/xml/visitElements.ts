@@ -21,12 +21,10 @@ type OrderedNode = Record<string, OrderedNode[]> & {
 };
 
 export interface XmlDialect {
-  /** Elements whose inner XML stays unparsed in `rawText`. */
-  unparsedNames: readonly string[];
+  /** The element whose inner XML stays unparsed in `rawText`. */
+  unparsedName?: string;
   /** The element whose children are HTML. Their tags become part of its `rawText`. */
   descriptionName: string;
-  /** Matches where a slice may start. It must not match inside a tag or an unparsed element. */
-  boundaryPattern: RegExp;
 }
 
 /**
@@ -90,7 +88,7 @@ export async function visitElements(
 
   let openElements: XmlElement[] = [];
   let visitedLength = 0;
-  for (const slice of splitXml(text, dialect.boundaryPattern)) {
+  for (const slice of splitXml(text, dialect.unparsedName)) {
     await reportProgress(visitedLength / text.length);
     openElements = visitSlice(slice, openElements);
     visitedLength += slice.length;
@@ -98,7 +96,7 @@ export async function visitElements(
   if (openElements.length > 0) throw new RouteFileError('malformed', 'A start tag has no end tag');
 }
 
-function createParser({ unparsedNames }: XmlDialect): XMLParser {
+function createParser({ unparsedName }: XmlDialect): XMLParser {
   return new XMLParser({
     preserveOrder: true,
     removeNSPrefix: true,
@@ -106,7 +104,7 @@ function createParser({ unparsedNames }: XmlDialect): XMLParser {
     attributeNamePrefix: '',
     ignorePiTags: true,
     cdataPropName: CDATA_KEY,
-    stopNodes: unparsedNames.map((name) => `..${name}`),
+    stopNodes: unparsedName ? [`..${unparsedName}`] : [],
     // Text stays as written: "007" is not a number, and entities in a DOCTYPE are never expanded.
     parseTagValue: false,
     trimValues: false,
