@@ -17,7 +17,7 @@ import { createBasemapRouter } from './basemapRouter';
 import { openElevationModel } from './elevationModel';
 import { readFeatures } from './readFeatures';
 
-/** Every feature is held in memory, which takes about 100 times the size of a PBF file. */
+/** Every feature is held in memory, which takes about 40 times the size of a PBF file. */
 const MAX_EXTRACT_SIZE_MB = 20;
 
 async function createRouter(): Promise<Router> {

@@ -32,18 +32,15 @@ function computeCacheKey(extractPath: string): string {
 }
 
 function convertExtract(extractPath: string, cachePath: string): void {
-  // The rename keeps an interrupted conversion out of the cache.
+  const output = execFileSync('go', ['run', '.', path.resolve(extractPath)], {
+    cwd: PROGRAM_DIRECTORY,
+    env: { ...process.env, CGO_ENABLED: '0' },
+    stdio: ['ignore', 'pipe', 'inherit'],
+    maxBuffer: Infinity,
+  });
+  // The rename keeps an interrupted write out of the cache.
   const temporaryPath = `${cachePath}.${process.pid}.tmp`;
   fs.mkdirSync(CACHE_DIRECTORY, { recursive: true });
-  const outputDescriptor = fs.openSync(temporaryPath, 'w');
-  try {
-    execFileSync('go', ['run', '.', path.resolve(extractPath)], {
-      cwd: PROGRAM_DIRECTORY,
-      env: { ...process.env, CGO_ENABLED: '0' },
-      stdio: ['ignore', outputDescriptor, 'inherit'],
-    });
-  } finally {
-    fs.closeSync(outputDescriptor);
-  }
+  fs.writeFileSync(temporaryPath, output);
   fs.renameSync(temporaryPath, cachePath);
 }

@@ -96,7 +96,7 @@ export async function pressMarker(sourceId: MarkerSourceId, properties: Properti
 
 /** Moves the camera as the user's gesture would. */
 export const moveMapCamera = ({ center, zoom }: Camera) =>
-  fireMapEvent('map', 'regionDidChange', {
+  fireMapEvent('map', 'regionIsChanging', {
     center: [center.lon, center.lat],
     zoom,
     userInteraction: true,

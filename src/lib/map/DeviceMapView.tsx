@@ -10,7 +10,6 @@ import {
   type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
 import { memo, type RefObject, useImperativeHandle, useMemo, useRef } from 'react';
-import type { NativeSyntheticEvent } from 'react-native';
 
 import { type Camera as MapCamera, MAX_ZOOM, MIN_ZOOM } from '@core/map/camera';
 import type { Coordinate } from '@core/models';
@@ -53,9 +52,8 @@ export function DeviceMapView({
     },
   }));
 
-  function reportCamera({ nativeEvent }: NativeSyntheticEvent<ViewStateChangeEvent>) {
-    const { center, zoom, userInteraction } = nativeEvent;
-    onCameraChange({ center: convertLngLat(center), zoom }, userInteraction);
+  function reportCamera({ center, zoom }: ViewStateChangeEvent, isUserGesture: boolean) {
+    onCameraChange({ center: convertLngLat(center), zoom }, isUserGesture);
   }
 
   return (
@@ -71,8 +69,11 @@ export function DeviceMapView({
       touchPitch={false}
       onDidFinishLoadingStyle={() => onLoad()}
       onDidFailLoadingMap={() => onLoadError()}
-      onRegionIsChanging={reportCamera}
-      onRegionDidChange={reportCamera}
+      onRegionIsChanging={({ nativeEvent }) =>
+        reportCamera(nativeEvent, nativeEvent.userInteraction)
+      }
+      // In this event, iOS also sets `userInteraction` when one `easeTo` interrupts another.
+      onRegionDidChange={({ nativeEvent }) => reportCamera(nativeEvent, false)}
       onPress={({ nativeEvent }) =>
         onPress({ coordinate: convertLngLat(nativeEvent.lngLat), features: [] })
       }

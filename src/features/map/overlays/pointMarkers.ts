@@ -54,6 +54,9 @@ export function buildRoutePointLayers({ colors }: Theme): MapLayer[] {
     buildGlyphLayer('insertHandle', { name: 'plus', size: 17, color: textSecondary }),
     buildDiscLayer('viaPoint', { size: 22, fill: surface, border: primary, borderWidth: 4 }),
     buildDiscLayer('start', { size: 16, fill: surface, border: textPrimary, borderWidth: 4 }),
+    // Labels avoid images but not circle layers, so these images repeat the two discs' centres.
+    buildGlyphLayer('viaPoint', { name: 'circle', size: 13, color: surface }),
+    buildGlyphLayer('start', { name: 'circle', size: 8, color: surface }),
     buildDiscLayer('finish', { size: 26, fill: textPrimary, border: surface, borderWidth: 2 }),
     buildGlyphLayer('finish', { name: 'flag', size: 15, color: surface }),
   ];
