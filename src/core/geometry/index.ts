@@ -3,5 +3,4 @@ export * from './lineChange';
 export * from './measuredPolyline';
 export * from './points';
 export * from './projection';
-export * from './simplify';
 export * from './sphere';

@@ -4,14 +4,14 @@ import type { Coordinate, Projection, Span } from '@core/models';
 import { getDistanceAtIndex, type MeasuredPolyline } from './measuredPolyline';
 import { getPoint } from './points';
 import { convertToVector, EARTH_RADIUS_M, type Vector } from './sphere';
+import { buildStripTree, findEnclosingNode, getMiddleIndex, type StripTree } from './stripTree';
 import {
-  buildStripTree,
-  findEnclosingNode,
-  getMiddleIndex,
-  measureMinDistanceM,
+  convertToChordM,
+  measureChordM,
+  measureDistanceToArcM,
+  measureDistanceToChordM,
   measureVectorDistanceM,
-  type StripTree,
-} from './stripTree';
+} from './vectorDistance';
 
 /** Passes whose distances from a coordinate differ by less than this are equally near. */
 export const EQUAL_DISTANCE_TOLERANCE_M = 1;
@@ -71,74 +71,108 @@ export function projectOntoSpan(
   return projectVector(index, convertToVector(coordinate), span);
 }
 
-/** Finds the contiguous spans within `corridorM` of `target` by halving the polyline. */
+/**
+ * Finds the contiguous spans within `corridorM` of `target` by halving the polyline. Inner nodes
+ * compare chords, which need no trigonometry.
+ */
 function findCorridorSpans(index: SegmentIndex, target: Vector, corridorM: number): Span[] {
   const { vectors } = index.tree;
   const { distancesM } = index.polyline;
+  const corridorChordM = convertToChordM(corridorM);
   const spans: Span[] = [];
 
   function visitNode(startIndex: number, endIndex: number, toStartM: number, toEndM: number): void {
     // The distance to the target changes by at most one metre for each metre along the line.
     const lengthM = (distancesM[endIndex] ?? 0) - (distancesM[startIndex] ?? 0);
-    if (toStartM + toEndM - lengthM > 2 * corridorM) return;
-    const isInsideCorridor = toStartM + toEndM + lengthM <= 2 * corridorM;
+    const excessM = toStartM + toEndM - 2 * corridorChordM;
+    if (excessM > lengthM) return;
+    const isInsideCorridor = excessM + lengthM <= 0;
 
     if (!isInsideCorridor && endIndex - startIndex > 1) {
       const middleIndex = getMiddleIndex(startIndex, endIndex);
-      const toMiddleM = measureVectorDistanceM(target, getPoint(vectors, middleIndex));
+      const toMiddleM = measureChordM(target, getPoint(vectors, middleIndex));
       visitNode(startIndex, middleIndex, toStartM, toMiddleM);
       visitNode(middleIndex, endIndex, toMiddleM, toEndM);
       return;
     }
 
     const lastSpan = spans[spans.length - 1];
-    if (lastSpan?.endIndex === startIndex && toStartM <= corridorM) {
+    if (lastSpan?.endIndex === startIndex && toStartM <= corridorChordM) {
       lastSpan.endIndex = endIndex;
-    } else if (measureMinDistanceM(index.tree, target, startIndex, endIndex) <= corridorM) {
+    } else if (
+      isInsideCorridor ||
+      measureDistanceToSegmentM(index, target, startIndex) <= corridorM
+    ) {
       spans.push({ startIndex, endIndex });
     }
   }
 
   const lastIndex = vectors.length - 1;
-  const toFirstM = measureVectorDistanceM(target, getPoint(vectors, 0));
-  visitNode(0, lastIndex, toFirstM, measureVectorDistanceM(target, getPoint(vectors, lastIndex)));
+  const toFirstM = measureChordM(target, getPoint(vectors, 0));
+  visitNode(0, lastIndex, toFirstM, measureChordM(target, getPoint(vectors, lastIndex)));
   return spans;
 }
 
 /** Finds the nearest segment of `span` by branch and bound. A tie goes to the earlier segment. */
 function projectVector(index: SegmentIndex, target: Vector, span: Span): Projection {
-  const { tree } = index;
+  const { vectors, chordsM, deviationsM } = index.tree;
   let nearest: Span = { startIndex: span.startIndex, endIndex: span.startIndex };
-  let nearestM = measureVectorDistanceM(target, getPoint(tree.vectors, span.startIndex));
+  let nearestM = measureVectorDistanceM(target, getPoint(vectors, span.startIndex));
+  let nearestChordM = convertToChordM(nearestM);
 
-  function searchNode(startIndex: number, endIndex: number, minDistanceM: number): void {
-    if (minDistanceM > nearestM + ROUNDING_TOLERANCE_M) return;
-    if (endIndex <= span.startIndex || startIndex >= span.endIndex) return;
-    if (endIndex - startIndex === 1) {
-      if (minDistanceM < nearestM - ROUNDING_TOLERANCE_M || startIndex < nearest.startIndex) {
-        nearest = { startIndex, endIndex };
-        nearestM = minDistanceM;
-      }
-      return;
-    }
-    const middleIndex = getMiddleIndex(startIndex, endIndex);
-    const firstM = measureMinDistanceM(tree, target, startIndex, middleIndex);
-    const secondM = measureMinDistanceM(tree, target, middleIndex, endIndex);
-    if (firstM <= secondM) {
-      searchNode(startIndex, middleIndex, firstM);
-      searchNode(middleIndex, endIndex, secondM);
-    } else {
-      searchNode(middleIndex, endIndex, secondM);
-      searchNode(startIndex, middleIndex, firstM);
+  function searchSegment(startIndex: number): void {
+    const distanceM = measureDistanceToSegmentM(index, target, startIndex);
+    if (distanceM > nearestM + ROUNDING_TOLERANCE_M) return;
+    if (distanceM < nearestM - ROUNDING_TOLERANCE_M || startIndex < nearest.startIndex) {
+      nearest = { startIndex, endIndex: startIndex + 1 };
+      nearestM = distanceM;
+      nearestChordM = convertToChordM(distanceM);
     }
   }
 
-  const { startIndex, endIndex } = findEnclosingNode(tree, span);
-  searchNode(startIndex, endIndex, measureMinDistanceM(tree, target, startIndex, endIndex));
+  function searchNode(
+    startIndex: number,
+    endIndex: number,
+    toStartM: number,
+    toEndM: number,
+  ): void {
+    if (endIndex <= span.startIndex || startIndex >= span.endIndex) return;
+    if (endIndex - startIndex === 1) return searchSegment(startIndex);
+
+    const middleIndex = getMiddleIndex(startIndex, endIndex);
+    const toChordM = measureDistanceToChordM(chordsM[middleIndex] ?? 0, toStartM, toEndM);
+    if (toChordM - (deviationsM[middleIndex] ?? 0) > nearestChordM) return;
+
+    const toMiddleM = measureChordM(target, getPoint(vectors, middleIndex));
+    if (toStartM <= toEndM) {
+      searchNode(startIndex, middleIndex, toStartM, toMiddleM);
+      searchNode(middleIndex, endIndex, toMiddleM, toEndM);
+    } else {
+      searchNode(middleIndex, endIndex, toMiddleM, toEndM);
+      searchNode(startIndex, middleIndex, toStartM, toMiddleM);
+    }
+  }
+
+  const { startIndex, endIndex } = findEnclosingNode(index.tree, span);
+  const toStartM = measureChordM(target, getPoint(vectors, startIndex));
+  searchNode(startIndex, endIndex, toStartM, measureChordM(target, getPoint(vectors, endIndex)));
   return {
     distAlongM: measureDistAlongM(index, target, nearest, nearestM),
     distFromRouteM: nearestM,
   };
+}
+
+function measureDistanceToSegmentM(
+  index: SegmentIndex,
+  target: Vector,
+  startIndex: number,
+): number {
+  const { vectors } = index.tree;
+  return measureDistanceToArcM(
+    target,
+    getPoint(vectors, startIndex),
+    getPoint(vectors, startIndex + 1),
+  );
 }
 
 function measureDistAlongM(
