@@ -7,8 +7,8 @@ import { buildRoadLayers } from './roadLayers';
 import { buildTerrainLayers } from './terrainLayers';
 
 export const MAX_TILE_ZOOM = 14;
-export const MIN_CONTOUR_ZOOM = 9;
-export const MAX_ELEVATION_ZOOM = 12;
+const MIN_CONTOUR_ZOOM = 9;
+const MAX_ELEVATION_ZOOM = 12;
 export const ELEVATION_TILE_SIZE = 256;
 
 export interface StyleUrls {
@@ -33,6 +33,8 @@ export function buildStyle(scheme: ColorScheme, urls: StyleUrls): StyleSpecifica
     version: 8,
     name: `Wayside ${scheme}`,
     glyphs: urls.glyphsUrl,
+    // Overlays change with each search result, and a transition would redraw the map for 300 ms.
+    transition: { duration: 0, delay: 0 },
     sources,
     layers: layers.filter((layer) => !('source' in layer) || layer.source in sources),
   };

@@ -7,6 +7,7 @@
 // MAP_STYLE_DARK_URL   Optional. The dark counterpart of MAP_STYLE_URL.
 import { once } from 'node:events';
 import { statSync } from 'node:fs';
+import { env } from 'node:process';
 
 import cors from 'cors';
 import express, { Router } from 'express';
@@ -21,7 +22,7 @@ import { readFeatures } from './readFeatures';
 const MAX_EXTRACT_SIZE_MB = 20;
 
 async function createRouter(): Promise<Router> {
-  const { OSM_EXTRACT, ELEVATION_DIRECTORY, MAP_STYLE_URL, MAP_STYLE_DARK_URL } = process.env;
+  const { OSM_EXTRACT, ELEVATION_DIRECTORY, MAP_STYLE_URL, MAP_STYLE_DARK_URL } = env;
   if (MAP_STYLE_URL) {
     return Router()
       .get('/styles/light.json', (_, response) => response.redirect(MAP_STYLE_URL))
@@ -47,8 +48,8 @@ async function createRouter(): Promise<Router> {
 }
 
 async function serveBasemap(): Promise<void> {
-  const port = Number(process.env.PORT);
-  if (!port) throw new Error(`PORT must be a port number, got ${process.env.PORT ?? 'none'}`);
+  const port = Number(env.PORT);
+  if (!port) throw new Error(`PORT must be a port number, got ${env.PORT ?? 'none'}`);
   const app = express().use(cors(), await createRouter());
   await once(app.listen(port), 'listening');
   console.log(`Basemap listening on port ${port}`);

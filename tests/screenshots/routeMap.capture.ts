@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { FREE_CATEGORIES } from '@core/models';
 import { buildPlace, buildStraightPolyline, offsetCoordinate } from '@tests/support/fixtures';
 import { buildGpx } from '@tests/support/routeFiles';

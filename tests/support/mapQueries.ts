@@ -4,7 +4,7 @@ import type { Feature, FeatureCollection, LineString, Point } from 'geojson';
 import type { Camera } from '@core/map/camera';
 import type { Coordinate } from '@core/models';
 
-export const TEST_MAP_SIZE = { width: 390, height: 700 };
+const TEST_MAP_SIZE = { width: 390, height: 700 };
 
 type MarkerSourceId = 'places' | 'pins' | 'route-points' | 'location';
 type LineSourceId = 'route' | 'gap' | 'detour' | 'drag-guide' | 'connector';
@@ -40,7 +40,7 @@ export const failMapStyle = () => fireMapEvent('map', 'didFailLoadingMap');
 /** Returns the style's URL, or its JSON. */
 export const getMapStyle = (): string => getMapElement('map').props.mapStyle;
 
-export const getSourceData = (sourceId: string): string =>
+const getSourceData = (sourceId: string): string =>
   getMapElement(`map-source-${sourceId}`).props.data;
 
 export function getSourceFeatures(sourceId: MarkerSourceId | LineSourceId | 'corridor'): Feature[] {

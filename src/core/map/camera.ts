@@ -37,7 +37,7 @@ const MAX_MERCATOR_LATITUDE = 85.051129;
 const MIN_FIT_EXTENT = 48;
 
 /** Projects to Web Mercator, in which the world spans 0 to 1 from its north-west corner. */
-export function convertToMercator({ lat, lon }: Coordinate): ScreenPoint {
+function convertToMercator({ lat, lon }: Coordinate): ScreenPoint {
   const clampedLat = Math.max(-MAX_MERCATOR_LATITUDE, Math.min(MAX_MERCATOR_LATITUDE, lat));
   return {
     x: lon / 360 + 0.5,

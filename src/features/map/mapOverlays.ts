@@ -11,18 +11,18 @@ export interface CorridorOverlay {
   searchedM: number | null;
 }
 
-export interface GapOverlay {
+interface GapOverlay {
   category: Category;
   points: readonly Coordinate[];
 }
 
-export interface SelectedPlaceOverlay {
+interface SelectedPlaceOverlay {
   place: PlaceMarker;
   /** The end of the dotted line from the place. Null draws no line. */
   routeCoordinate: Coordinate | null;
 }
 
-export interface InsertHandle extends Coordinate {
+interface InsertHandle extends Coordinate {
   legIndex: number;
 }
 

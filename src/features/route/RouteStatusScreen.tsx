@@ -37,7 +37,7 @@ export function RouteStatusContent({ status, onRetry }: Omit<RouteStatusScreenPr
   if (status === 'missing') {
     return (
       <EmptyState
-        illustration={<IconIllustration icon="map-marker-off-outline" />}
+        illustration={<IconIllustration icon="map-marker-off-outline" tone="primary" />}
         title={t('routeMap.missing.title')}
         message={t('routeMap.missing.message')}
       >

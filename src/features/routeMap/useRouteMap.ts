@@ -1,6 +1,7 @@
 import { type RefObject, useEffect, useState } from 'react';
 
-import { measureBounds, type MeasuredPolyline, slicePolyline } from '@core/geometry';
+import { measureBounds, type MeasuredPolyline } from '@core/geometry';
+import { measureGapBounds } from '@core/map/gapBounds';
 import type { Route } from '@core/models';
 import type { MapCanvasHandle } from '@features/map/MapCanvas';
 import type { MapPress } from '@features/map/mapOverlays';
@@ -21,7 +22,9 @@ export function useRouteMap(
   const setSelection = useOpenRouteStore((state) => state.setSelection);
   const [detour, setDetour] = useState<DetourOverlay | null>(null);
   const gapSelection = useGapSelection((gap) =>
-    mapRef.current?.fitBounds(gap ? measureBounds(slicePolyline(polyline, gap)) : route.bounds),
+    mapRef.current?.fitBounds(
+      gap ? measureGapBounds(gap, polyline, search.getState().places) : route.bounds,
+    ),
   );
   const { overlays, placeCount, selectionPoints } = useRouteOverlays(
     polyline,

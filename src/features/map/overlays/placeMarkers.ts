@@ -25,7 +25,7 @@ const COUNT_ADVANCE = 7.4;
 export const PLACE_SOURCE_OPTIONS: MapSource['options'] = {
   cluster: true,
   // With a smaller radius, neighbouring capsules cover each other's counts.
-  clusterRadius: CAPSULE_WIDTHS['capsule-narrow'],
+  clusterRadius: CAPSULE_WIDTHS['capsule-wide'],
   clusterMaxZoom: 16,
   // A cluster shows its first category in the order of CATEGORIES, so water is never hidden.
   // iOS parses only this long form of the reducer.
