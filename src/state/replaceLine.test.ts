@@ -83,14 +83,14 @@ describe('inserting a spur', () => {
     expect(stores.search.getState().places[0]?.projections[0]?.distAlongM).toBeCloseTo(4600);
   });
 
-  it('leaves the new part unsearched', async () => {
+  it('leaves only the spur unsearched', async () => {
     const stores = await createSearchedStores();
 
     await insertSpur(stores);
 
     expect(getWaterIntervalsM(stores)).toEqual([
-      [0, 1000],
-      [2700, 11_600],
+      [0, 1050],
+      [2650, 11_600],
     ]);
   });
 
@@ -157,6 +157,16 @@ describe('removing a spur', () => {
 
     expect(await removeSpur(stores)).toMatchObject({ status: 'saved' });
   });
+});
+
+it('keeps a long segment searched when a point is inserted on it', async () => {
+  const route = { points: buildStraightPolyline({ pointCount: 2 }) };
+  const stores = await createStoresWithOpenRoute({ route });
+  await stores.search.getState().startSearch();
+
+  await spliceOpenRoute(stores, { startIndex: 1, insertedPoints: buildPolyline([4000, 0]) });
+
+  expect(getWaterIntervalsM(stores)).toEqual([[0, 10_000]]);
 });
 
 it('deletes a cached place that the line no longer passes', async () => {

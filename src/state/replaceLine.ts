@@ -1,15 +1,17 @@
 import { createTimeSlicer, type TimeSlicer } from '@core/async/timeSlicer';
 import {
   buildSegmentIndex,
+  findSharedIntervals,
   measurePolyline,
   measureRetainedSpans,
   projectOntoSpan,
 } from '@core/geometry';
 import { checkLength } from '@core/limits/checks';
-import type { SearchCoverage, Stop, StopCategory } from '@core/models';
-import { getSearchedCorridorM, joinCoverage, remapCoverage } from '@core/search/coverage';
+import type { Stop, StopCategory } from '@core/models';
+import { getSearchedCorridorM, remapCoverage } from '@core/search/coverage';
+import { reprojectPlaces } from '@core/search/reprojectPlaces';
 import { type ChangedLine, reprojectStop } from '@core/search/reprojectStop';
-import { PROJECTION_RANGE_LENGTH, projectPlaces } from '@core/search/searchCorridor';
+import { PROJECTION_RANGE_LENGTH } from '@core/search/searchCorridor';
 import { writeLine } from '@data/repositories/lineRepository';
 import { replaceCoverage, replaceProjections } from '@data/repositories/placeRepository';
 import { replaceStops } from '@data/repositories/stopRepository';
@@ -61,15 +63,18 @@ export async function replaceLine(
     getCorridorM,
     slicer,
   );
-  const places = await projectPlaces(line.index, contents.places, getCorridorM, slicer);
-  const coverage = carryOverCoverage(contents.coverage, line, isSpurRemoval);
+  const places = await reprojectPlaces(contents.places, line, getCorridorM, slicer);
+  const coverage = remapCoverage(
+    contents.coverage,
+    findSharedIntervals(line.retainedSpans, basePolyline.points, polyline.points),
+  );
 
   await slicer.yieldIfDue();
   const routeChanges = { ...measureRoute(polyline), activity };
   const saved = await writeRouteEdit(context, routeId, routeChanges, async (connection) => {
     await writeLine(connection, routeId, replacement, basePolyline.points);
     await replaceStops(connection, routeId, stops);
-    await replaceProjections(connection, routeId, places);
+    await replaceProjections(connection, routeId, places, contents.places);
     await replaceCoverage(connection, routeId, coverage);
   });
 
@@ -87,19 +92,4 @@ function reprojectStops(
 ): Promise<Stop[]> {
   const reproject = (stop: Stop) => reprojectStop(stop, line, getCorridorM(stop.category));
   return slicer.mapItems(stops, reproject, PROJECTION_RANGE_LENGTH);
-}
-
-function carryOverCoverage(
-  coverage: readonly SearchCoverage[],
-  { retainedSpans }: ChangedLine,
-  isSpurRemoval: boolean,
-): SearchCoverage[] {
-  const remappedCoverage = remapCoverage(coverage, retainedSpans);
-  const [spanBefore, spanAfter] = retainedSpans;
-  if (!isSpurRemoval || !spanBefore || !spanAfter) return remappedCoverage;
-  // Removing a spur restores the segment that it branched from, which is not a new part.
-  return joinCoverage(remappedCoverage, {
-    startM: spanBefore.newInterval.endM,
-    endM: spanAfter.newInterval.startM,
-  });
 }

@@ -1,6 +1,6 @@
 import type { SearchCoverage } from '@core/models';
 
-import { getSearchedIntervals, joinCoverage } from './coverage';
+import { getSearchedIntervals, remapCoverage } from './coverage';
 
 function buildCoverage(startM: number, endM: number): SearchCoverage {
   return { category: 'water', corridorM: 1000, startM, endM };
@@ -22,19 +22,32 @@ describe('getSearchedIntervals', () => {
   });
 });
 
-describe('joinCoverage', () => {
-  it('leaves an interval that coverage reaches from one side only', () => {
-    const coverage = [buildCoverage(0, 100), buildCoverage(900, 1000)];
+describe('remapCoverage', () => {
+  // The change removes the part from 100 m to 300 m.
+  const sharedIntervals = [
+    { oldInterval: { startM: 0, endM: 100 }, newInterval: { startM: 0, endM: 100 } },
+    { oldInterval: { startM: 300, endM: 1000 }, newInterval: { startM: 100, endM: 800 } },
+  ];
 
-    expect(joinCoverage(coverage, { startM: 100, endM: 200 })).toEqual(coverage);
+  it('merges intervals that touch on the new line', () => {
+    const actual = remapCoverage([buildCoverage(0, 1000)], sharedIntervals);
+
+    expect(actual).toEqual([buildCoverage(0, 800)]);
   });
 
-  it('does not join different categories', () => {
-    const coverage: SearchCoverage[] = [
-      buildCoverage(0, 100),
-      { ...buildCoverage(200, 300), category: 'food' },
-    ];
+  it('keeps an unsearched interval unsearched', () => {
+    const coverage = [buildCoverage(0, 100), buildCoverage(900, 1000)];
 
-    expect(joinCoverage(coverage, { startM: 100, endM: 200 })).toEqual(coverage);
+    const actual = remapCoverage(coverage, sharedIntervals);
+
+    expect(actual).toEqual([buildCoverage(0, 100), buildCoverage(700, 800)]);
+  });
+
+  it('does not merge different categories', () => {
+    const foodCoverage: SearchCoverage = { ...buildCoverage(300, 400), category: 'food' };
+
+    const actual = remapCoverage([buildCoverage(0, 100), foodCoverage], sharedIntervals);
+
+    expect(actual).toEqual([buildCoverage(0, 100), { ...foodCoverage, startM: 100, endM: 200 }]);
   });
 });

@@ -1,4 +1,4 @@
-import { type MeasuredRetainedSpan, remapDistance } from '@core/geometry';
+import { remapDistance, type SharedInterval } from '@core/geometry';
 import type { Category, DistanceInterval, SearchCoverage, StopCategory } from '@core/models';
 
 // Exceeds the rounding error that a distance collects over many changes of the line.
@@ -24,38 +24,32 @@ export function getSearchedCorridorM(
   return coverage.find((entry) => entry.category === category)?.corridorM ?? null;
 }
 
-/** Moves `coverage` to a changed line. Only the retained spans stay searched. */
+/** Moves `coverage` to a changed line. Only the intervals that both lines share stay searched. */
 export function remapCoverage(
   coverage: readonly SearchCoverage[],
-  retainedSpans: readonly MeasuredRetainedSpan[],
+  sharedIntervals: readonly SharedInterval[],
 ): SearchCoverage[] {
-  return coverage.flatMap((entry) =>
-    retainedSpans.flatMap((span) => {
-      const startM = Math.max(entry.startM, span.oldInterval.startM);
-      const endM = Math.min(entry.endM, span.oldInterval.endM);
+  const remappedCoverage = coverage.flatMap((entry) =>
+    sharedIntervals.flatMap((shared) => {
+      const startM = Math.max(entry.startM, shared.oldInterval.startM);
+      const endM = Math.min(entry.endM, shared.oldInterval.endM);
       if (endM - startM < ROUNDING_TOLERANCE_M) return [];
-      return { ...entry, startM: remapDistance(span, startM), endM: remapDistance(span, endM) };
+      return { ...entry, startM: remapDistance(shared, startM), endM: remapDistance(shared, endM) };
     }),
   );
+  return mergeCoverage(remappedCoverage.sort((first, second) => first.startM - second.startM));
 }
 
-/** Marks `interval` as searched for each category whose coverage reaches it from both sides. */
-export function joinCoverage(
-  coverage: readonly SearchCoverage[],
-  interval: DistanceInterval,
-): SearchCoverage[] {
-  const joinedCoverage: SearchCoverage[] = [];
+/** Merges the entries of each category that touch or overlap. `coverage` is in route order. */
+function mergeCoverage(coverage: readonly SearchCoverage[]): SearchCoverage[] {
+  const mergedCoverage: SearchCoverage[] = [];
   for (const entry of coverage) {
-    const previous = joinedCoverage.at(-1);
-    if (
-      previous?.category === entry.category &&
-      previous.endM >= interval.startM - ROUNDING_TOLERANCE_M &&
-      entry.startM <= interval.endM + ROUNDING_TOLERANCE_M
-    ) {
-      previous.endM = entry.endM;
+    const previous = mergedCoverage.findLast(({ category }) => category === entry.category);
+    if (previous && entry.startM <= previous.endM + ROUNDING_TOLERANCE_M) {
+      previous.endM = Math.max(previous.endM, entry.endM);
     } else {
-      joinedCoverage.push({ ...entry });
+      mergedCoverage.push({ ...entry });
     }
   }
-  return joinedCoverage;
+  return mergedCoverage;
 }

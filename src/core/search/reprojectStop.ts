@@ -1,7 +1,9 @@
 import {
+  containsDistance,
   EQUAL_DISTANCE_TOLERANCE_M,
   findPasses,
   findRetainedSpan,
+  findRetainedSpanAtDistance,
   getIndexOffset,
   type MeasuredRetainedSpan,
   measureSpan,
@@ -10,7 +12,7 @@ import {
   remapDistance,
   type SegmentIndex,
 } from '@core/geometry';
-import type { DistanceInterval, Projection, Span, Stop } from '@core/models';
+import type { Projection, Span, Stop } from '@core/models';
 
 // A stop is no longer a detour once an edit moves the line this much farther from it.
 const DETOUR_TOLERANCE_M = 25;
@@ -46,9 +48,7 @@ function remapDetourSpan(span: Span, line: ChangedLine): Span | null {
 /** Returns the old projection if it is retained, else one on the span that replaces it. */
 function findAnchor(stop: Stop, line: ChangedLine, corridorM: number): Projection {
   const { distAlongM, distFromRouteM } = stop;
-  const span = line.retainedSpans.find(({ oldInterval }) =>
-    containsDistance(oldInterval, distAlongM),
-  );
+  const span = findRetainedSpanAtDistance(line.retainedSpans, distAlongM);
   if (span) return { distAlongM: remapDistance(span, distAlongM), distFromRouteM };
   return projectOntoReplacingSpan(stop, line, corridorM);
 }
@@ -98,8 +98,4 @@ function refineAnchor(
 /** Returns a width of at least `corridorM` that includes `projection`. */
 function widenCorridor(corridorM: number, projection: Projection): number {
   return Math.max(corridorM, projection.distFromRouteM + EQUAL_DISTANCE_TOLERANCE_M);
-}
-
-function containsDistance({ startM, endM }: DistanceInterval, distanceM: number): boolean {
-  return startM <= distanceM && distanceM <= endM;
 }

@@ -3,6 +3,9 @@ import type { SqlConnection, SqlValue } from '@lib/sql';
 /** The rows in one bulk statement. Converting this many to or from JSON does not delay input. */
 export const BATCH_ROW_COUNT = 2000;
 
+/** Prints a double exactly in SQL's `format`. The JSON functions of SQLite 3.50 print 15 digits. */
+export const DOUBLE_FORMAT = '%!.17g';
+
 /** Column values by column name. The names are spliced into SQL, so they never come from input. */
 export type ColumnValues = Record<string, SqlValue | boolean | undefined>;
 
@@ -17,6 +20,22 @@ export async function runInBatches<Item>(
     const batch = items.slice(startIndex, startIndex + BATCH_ROW_COUNT);
     await connection.runAsync(statement, buildParameters(batch, startIndex));
   }
+}
+
+/**
+ * Runs `query`, whose column `itemJson` holds one item as JSON, and parses all its rows at once.
+ * One string reaches JavaScript faster than a value for each column of each row.
+ */
+export async function selectJsonItems<Item>(
+  connection: SqlConnection,
+  query: string,
+  parameters: SqlValue[],
+): Promise<Item[]> {
+  const [row] = await connection.getAllAsync<{ itemsJson: string | null }>(
+    `SELECT group_concat(itemJson) AS itemsJson FROM (${query})`,
+    parameters,
+  );
+  return JSON.parse(`[${row?.itemsJson ?? ''}]`);
 }
 
 /** Inserts one row for each item. Every row must have the same columns. */

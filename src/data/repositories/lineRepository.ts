@@ -3,7 +3,13 @@ import pMap from 'p-map';
 import type { RoutePoint, ViaPoint } from '@core/models';
 import type { SqlConnection } from '@lib/sql';
 
-import { BATCH_ROW_COUNT, insertRows, runInBatches } from '../database/statements';
+import {
+  BATCH_ROW_COUNT,
+  DOUBLE_FORMAT,
+  insertRows,
+  runInBatches,
+  selectJsonItems,
+} from '../database/statements';
 
 export interface Line {
   points: readonly RoutePoint[];
@@ -14,15 +20,13 @@ const INSERT_POINTS = `
   INSERT INTO RoutePoint (routeId, seq, lat, lon, ele)
   SELECT ?, ? + key, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`;
 
-// The JSON functions of SQLite 3.50 print 15 significant digits, and a double needs up to 17.
 const SELECT_POINTS = `
-  SELECT group_concat(pointJson) AS pointsJson FROM (
-    SELECT format(
-      iif(ele IS NULL,
-        '{"lat":%!.17g,"lon":%!.17g,"ele":null}',
-        '{"lat":%!.17g,"lon":%!.17g,"ele":%!.17g}'),
-      lat, lon, ele) AS pointJson
-    FROM RoutePoint WHERE routeId = ? AND seq >= ? ORDER BY seq LIMIT ${BATCH_ROW_COUNT})`;
+  SELECT format(
+    iif(ele IS NULL,
+      '{"lat":${DOUBLE_FORMAT},"lon":${DOUBLE_FORMAT},"ele":null}',
+      '{"lat":${DOUBLE_FORMAT},"lon":${DOUBLE_FORMAT},"ele":${DOUBLE_FORMAT}}'),
+    lat, lon, ele) AS itemJson
+  FROM RoutePoint WHERE routeId = ? AND seq >= ? ORDER BY seq LIMIT ${BATCH_ROW_COUNT}`;
 
 /** Writes a line. The leading points that it shares with `storedPoints` are not written again. */
 export async function writeLine(
@@ -58,13 +62,8 @@ async function readPoints(connection: SqlConnection, routeId: string): Promise<R
   const batchCount = Math.floor((countRow?.lastSeq ?? 0) / BATCH_ROW_COUNT) + 1;
   const firstSeqs = Array.from({ length: batchCount }, (_, index) => index * BATCH_ROW_COUNT);
 
-  async function readBatch(firstSeq: number): Promise<RoutePoint[]> {
-    const [row] = await connection.getAllAsync<{ pointsJson: string | null }>(SELECT_POINTS, [
-      routeId,
-      firstSeq,
-    ]);
-    return JSON.parse(`[${row?.pointsJson ?? ''}]`);
-  }
+  const readBatch = (firstSeq: number) =>
+    selectJsonItems<RoutePoint>(connection, SELECT_POINTS, [routeId, firstSeq]);
 
   // SQLite prints one batch on its own thread while JavaScript parses the previous one.
   const batches = await pMap(firstSeqs, readBatch, { concurrency: 2 });

@@ -134,13 +134,25 @@ describe('places', () => {
     expect((await readPlaceCache(connection, ROUTE.id)).places).toEqual(places);
   });
 
+  it.each([null, '007', '{"a": 1}', 'Caf\u00e9 "100%"\\\n🚰'])(
+    'round-trips the name %j',
+    async (name) => {
+      const connection = await openConnectionWithRoute();
+      const expected = places.slice(0, 1).map((place) => ({ ...place, name }));
+
+      await replacePlaces(connection, ROUTE.id, { ...searchResult, places: expected });
+
+      expect((await readPlaceCache(connection, ROUTE.id)).places).toEqual(expected);
+    },
+  );
+
   it('keeps only the places that get new projections', async () => {
     const connection = await openConnectionWithRoute();
     await replacePlaces(connection, ROUTE.id, searchResult);
     const projections = [{ distAlongM: 1 / 7, distFromRouteM: 2 }];
     const expected = places.slice(0, 2).map((place) => ({ ...place, projections }));
 
-    await replaceProjections(connection, ROUTE.id, expected);
+    await replaceProjections(connection, ROUTE.id, expected, places);
 
     expect((await readPlaceCache(connection, ROUTE.id)).places).toEqual(expected);
   });
