@@ -1,6 +1,7 @@
 import type { ApiFailure, Place } from '@core/models';
 import { buildResponseFailure } from '@dev/fakes/fakeApiClient';
 import { buildPlace, offsetCoordinate } from '@tests/support/fixtures';
+import { buildPolyline } from '@tests/support/geometry';
 import type { TestServicesOptions } from '@tests/support/testServices';
 import { createStoresWithOpenRoute } from '@tests/support/testStores';
 
@@ -193,6 +194,30 @@ describe('options', () => {
     stores.search.getState().setCorridorM(500);
 
     expect(getIds(stores.search.getState().places)).toEqual([FOUNTAIN.placeId]);
+  });
+
+  it('split a pass around a turning point that a narrower corridor excludes', async () => {
+    const route = { points: buildPolyline([0, 0], [6000, 0], [0, 0]) };
+    const stores = await createStoresWithOpenRoute({ route, api: { places: [FOUNTAIN] } });
+    stores.search.getState().setCorridorM(5000);
+    await runSearch(stores);
+
+    stores.search.getState().setCorridorM(500);
+    await jest.runAllTimersAsync();
+
+    expect(stores.search.getState().places[0]?.projections).toMatchObject([
+      { distAlongM: expect.closeTo(3000) },
+      { distAlongM: expect.closeTo(9000) },
+    ]);
+  });
+
+  it('keep the corridor of a searched route when the default changes', async () => {
+    const stores = await createSearchStores();
+    await runSearch(stores);
+
+    await stores.account.getState().updateSettings({ corridorM: 2000 });
+
+    expect(stores.search.getState().corridorM).toBe(1000);
   });
 
   it('exclude a locked category', async () => {

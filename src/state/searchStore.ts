@@ -1,11 +1,17 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { throwIfAborted } from '@core/async/abort';
+import { ignoreAbortError, throwIfAborted } from '@core/async/abort';
+import { createTimeSlicer } from '@core/async/timeSlicer';
 import type { MeasuredPolyline } from '@core/geometry';
 import { isCategoryLocked } from '@core/limits/checks';
 import { CATEGORIES, type Category, type ProjectedPlace } from '@core/models';
 import { getSearchedCorridorM } from '@core/search/coverage';
-import { countSamples, searchCorridor, type SearchProgress } from '@core/search/searchCorridor';
+import {
+  countSamples,
+  projectPlaces,
+  searchCorridor,
+  type SearchProgress,
+} from '@core/search/searchCorridor';
 import { filterPlaces, type SearchOptions } from '@core/search/selection';
 
 import type { AccountStore } from './accountStore';
@@ -56,6 +62,7 @@ export function createSearchStore(
 ): SearchStore {
   let runningSearch: RunningSearch | null = null;
   let progressTimer: ReturnType<typeof setTimeout> | undefined;
+  let splitController = new AbortController();
 
   function selectUnlocked(isSelected: (category: Category) => boolean): Category[] {
     const { isPro } = account.getState().appState;
@@ -90,6 +97,27 @@ export function createSearchStore(
       : cachedPlaces;
     const places = filterPlaces(knownPlaces, { ...store.getState(), ...changes });
     store.setState({ ...changes, places, progress: search?.progress ?? null });
+
+    splitController.abort();
+    splitController = new AbortController();
+    if (!search) splitPasses(splitController.signal).catch(ignoreAbortError);
+  }
+
+  /** One cached pass can be several in a corridor that is narrower than the searched one. */
+  async function splitPasses(signal: AbortSignal): Promise<void> {
+    const { places, categories, corridorM } = store.getState();
+    const { coverage, getSegmentIndex } = openRoute.getState();
+    const wasSearchedWider = (category: Category) =>
+      (getSearchedCorridorM(coverage, category) ?? 0) > corridorM;
+    if (!categories.some(wasSearchedWider)) return;
+
+    const index = await getSegmentIndex();
+    const slicer = createTimeSlicer(signal);
+    const projectedPlaces = await projectPlaces(index, places, () => corridorM, slicer);
+    throwIfAborted(signal);
+    if (countPasses(projectedPlaces) > countPasses(places)) {
+      store.setState({ places: projectedPlaces });
+    }
   }
 
   function endSearch(changes: Partial<SearchState>): void {
@@ -177,7 +205,13 @@ export function createSearchStore(
   account.subscribe(({ appState }, { appState: previousAppState }) => {
     const { categories, setCategories, setCorridorM } = store.getState();
     if (previousAppState.isPro && !appState.isPro) setCategories(categories);
-    if (appState.corridorM !== previousAppState.corridorM) setCorridorM(appState.corridorM);
+    if (appState.corridorM !== previousAppState.corridorM) {
+      setCorridorM(getInitialOptions().corridorM);
+    }
   });
   return store;
+}
+
+function countPasses(places: readonly ProjectedPlace[]): number {
+  return places.reduce((passCount, place) => passCount + place.projections.length, 0);
 }

@@ -11,6 +11,11 @@ export function throwIfAborted(signal: AbortSignal | undefined): void {
   if (signal?.aborted) throw new AbortError();
 }
 
+/** A rejection handler for work whose cancellation needs no response. */
+export function ignoreAbortError(error: unknown): void {
+  if (!(error instanceof AbortError)) throw error;
+}
+
 /** Resolves after `delayMs`. Rejects with an AbortError as soon as `signal` aborts. */
 export function waitForDelay(delayMs: number, signal?: AbortSignal): Promise<void> {
   return new Promise((resolve, reject) => {

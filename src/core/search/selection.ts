@@ -1,4 +1,4 @@
-import type { Category, ProjectedPlace } from '@core/models';
+import type { Category, ProjectedPlace, Projection } from '@core/models';
 
 export const MAX_MARKER_COUNT = 500;
 
@@ -13,12 +13,16 @@ export function filterPlaces(
   { categories, corridorM }: SearchOptions,
 ): ProjectedPlace[] {
   const categorySet = new Set(categories);
+  const isInsideCorridor = ({ distFromRouteM }: Projection) => distFromRouteM <= corridorM;
   const filteredPlaces: ProjectedPlace[] = [];
   for (const place of places) {
-    if (!categorySet.has(place.category)) continue;
-    const projections = place.projections.filter((pass) => pass.distFromRouteM <= corridorM);
-    if (projections.length === place.projections.length) filteredPlaces.push(place);
-    else if (projections.length > 0) filteredPlaces.push({ ...place, projections });
+    const { category, projections } = place;
+    if (!categorySet.has(category)) continue;
+    if (projections.every(isInsideCorridor)) {
+      filteredPlaces.push(place);
+    } else if (projections.some(isInsideCorridor)) {
+      filteredPlaces.push({ ...place, projections: projections.filter(isInsideCorridor) });
+    }
   }
   return filteredPlaces;
 }
