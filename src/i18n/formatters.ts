@@ -6,7 +6,7 @@ import { i18n } from './index';
 import { UNIT_SYSTEMS } from './units';
 
 /** A figure and its unit, for layouts that style the two differently. */
-export interface QuantityParts {
+interface QuantityParts {
   value: string;
   unit: string;
 }

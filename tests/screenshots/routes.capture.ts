@@ -54,7 +54,7 @@ test('Routes list', async ({ page }) => {
   await importRoute(page, SAMPLE_ROUTES.madriu);
   await addStops(page, ['Food', 'Food']);
   await importRoute(page, SAMPLE_ROUTES.ordino);
-  await addStops(page, ['Food', 'Water', 'Water']);
+  await addStops(page, ['Food', 'Groceries', 'Food']);
   await expect(page.getByRole('alert')).toBeHidden();
   await captureState(page, '01-saved-routes');
 

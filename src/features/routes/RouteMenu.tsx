@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
+  Card,
   Divider,
   Icon,
   type IconName,
@@ -15,8 +16,7 @@ import {
   useBottomPadding,
 } from '@ui/components';
 import { useFadeStyle } from '@ui/motion';
-import { useTheme } from '@ui/theme';
-import { type ColorToken, FLOATING_SHADOW, fonts, radii, sizes, spacing } from '@ui/tokens';
+import { type ColorToken, FLOATING_SHADOW, fonts, sizes, spacing } from '@ui/tokens';
 
 import { type MenuTarget, RouteCard } from './RouteCard';
 
@@ -42,7 +42,6 @@ export function RouteMenu({
 
 function MenuContent({ target, onRename, onDuplicate, onDelete }: MenuContentProps) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const fadeStyle = useFadeStyle(use(IsOverlayOpenContext));
   const minTop = useSafeAreaInsets().top;
   const maxBottom = useWindowDimensions().height - useBottomPadding();
@@ -62,11 +61,11 @@ function MenuContent({ target, onRename, onDuplicate, onDelete }: MenuContentPro
       <View aria-hidden style={[styles.card, { top: card.top }]}>
         <RouteCard route={target.route} showProfile={target.showProfile} />
       </View>
-      <View
+      <Card
         role="menu"
         aria-label={target.route.name}
         onLayout={({ nativeEvent }) => setMenuHeight(nativeEvent.layout.height)}
-        style={[styles.menu, { top: menuTop, backgroundColor: colors.surface }]}
+        style={[styles.menu, { top: menuTop }]}
       >
         <MenuItem icon="pencil-outline" label={t('routes.menu.rename')} onPress={onRename} />
         <MenuItem icon="content-copy" label={t('routes.menu.duplicate')} onPress={onDuplicate} />
@@ -79,7 +78,7 @@ function MenuContent({ target, onRename, onDuplicate, onDelete }: MenuContentPro
           color="error"
           onPress={onDelete}
         />
-      </View>
+      </Card>
     </Animated.View>
   );
 }
@@ -110,7 +109,6 @@ const styles = StyleSheet.create({
     right: spacing.lg,
     minWidth: 208,
     paddingVertical: 6,
-    borderRadius: radii.card,
     boxShadow: FLOATING_SHADOW,
   },
   divider: { marginVertical: spacing.xs },

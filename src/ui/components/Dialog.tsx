@@ -25,7 +25,11 @@ function DialogCard({ children }: { children: ReactNode }) {
     <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
       <Animated.View
         role="dialog"
-        style={[styles.card, { backgroundColor: colors.surface }, fadeStyle]}
+        style={[
+          styles.card,
+          { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+          fadeStyle,
+        ]}
       >
         <ScrollView
           alwaysBounceVertical={false}
@@ -51,6 +55,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     width: '100%',
     maxWidth: 342,
+    borderWidth: 1,
     borderRadius: radii.sheet,
     boxShadow: FLOATING_SHADOW,
   },

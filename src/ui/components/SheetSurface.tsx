@@ -22,7 +22,9 @@ export function SheetHandle() {
 /** Fills its parent. It also serves as the `backgroundComponent` of @gorhom/bottom-sheet. */
 export function SheetBackground() {
   const { colors } = useTheme();
-  return <View style={[styles.background, { backgroundColor: colors.surface }]} />;
+  // The outline separates the sheet from a dark background, on which the shadow is invisible.
+  const boxShadow = `0px -1px 0px ${colors.outlineVariant}, ${FLOATING_SHADOW}`;
+  return <View style={[styles.background, { backgroundColor: colors.surface, boxShadow }]} />;
 }
 
 /** A non-modal panel at the bottom of a screen. `children` are `spacing.md` apart. */
@@ -56,7 +58,6 @@ const styles = StyleSheet.create({
     inset: 0,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    boxShadow: FLOATING_SHADOW,
   },
   handlePosition: { position: 'absolute', top: 0, left: 0, right: 0 },
   handleArea: { height: HANDLE_AREA_HEIGHT, alignItems: 'center', justifyContent: 'center' },

@@ -72,6 +72,7 @@ interface StepButtonProps {
 /** Steps once on a press, and repeatedly while it is held. */
 function StepButton({ icon, label, isEnabled, onStep }: StepButtonProps) {
   const [isHeld, setIsHeld] = useState(false);
+  if (isHeld && !isEnabled) setIsHeld(false);
 
   function applyStep() {
     playHaptic('selection');
@@ -80,10 +81,10 @@ function StepButton({ icon, label, isEnabled, onStep }: StepButtonProps) {
 
   const repeatStep = useEffectEvent(applyStep);
   useEffect(() => {
-    if (!isHeld || !isEnabled) return;
+    if (!isHeld) return;
     const interval = setInterval(() => repeatStep(), REPEAT_INTERVAL_MS);
     return () => clearInterval(interval);
-  }, [isHeld, isEnabled]);
+  }, [isHeld]);
 
   return (
     <IconButton

@@ -27,8 +27,8 @@ const LINE_EXTREMA = [
 
 // Each icon lies ICON_OFFSET above (side -1) or below (side 1) its position.
 const PLACES = [
-  { category: 'campsite', x: 0.1, y: 0.2, side: -1 },
-  { category: 'hut', x: 0.26, y: 0.24, side: 1 },
+  { category: 'campsite', x: 0.16, y: 0.06, side: -1 },
+  { category: 'hut', x: 0.27, y: 0.25, side: 1 },
   { category: 'hotel', x: 0.41, y: 0.16, side: -1 },
   { category: 'viewpoint', x: 0.6, y: -0.1, side: 1 },
   { category: 'castle', x: 0.75, y: -0.04, side: -1 },

@@ -40,6 +40,12 @@ describe('layOutStopMarkers', () => {
     expect(markers.map(({ y }) => y)).toEqual([0, 20, 50]);
   });
 
+  it('omits a dot that would touch the previous dot', () => {
+    const markers = layOutStopMarkers([10, 14, 20], LINE_POINTS);
+
+    expect(markers.map(({ number }) => number)).toEqual([1, 3]);
+  });
+
   it('omits a badge that would overlap the previous badge', () => {
     const markers = layOutStopMarkers([10, 25, 40], LINE_POINTS);
 

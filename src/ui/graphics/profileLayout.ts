@@ -5,6 +5,9 @@ import type { Point } from './svgPath';
 
 export const STOP_BADGE_SIZE = 20;
 
+// Closer dots would cover the line.
+const MIN_DOT_SPACING = 9;
+
 // A smaller range would draw elevation noise on a flat route as hills.
 const MIN_ELEVATION_RANGE_M = 60;
 const BASELINE_MARGIN_RATIO = 0.18;
@@ -42,13 +45,16 @@ export interface StopMarker extends Point {
   hasBadge: boolean;
 }
 
-/** Positions a marker on `linePoints` at each of the ascending `xPositions`. */
+/** Positions a marker on `linePoints` at each of the ascending `xPositions` that has room. */
 export function layOutStopMarkers(
   xPositions: readonly number[],
   linePoints: readonly Point[],
 ): StopMarker[] {
   let lastBadgeX = -Infinity;
-  return xPositions.map((x, index) => {
+  let lastDotX = -Infinity;
+  return xPositions.flatMap((x, index) => {
+    if (x - lastDotX < MIN_DOT_SPACING) return [];
+    lastDotX = x;
     const hasBadge = x - lastBadgeX > STOP_BADGE_SIZE;
     if (hasBadge) lastBadgeX = x;
     return { x, y: interpolateY(linePoints, x), number: index + 1, hasBadge };
