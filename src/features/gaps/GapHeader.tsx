@@ -8,6 +8,8 @@ import { CategoryIcon, Icon, SheetHeader } from '@ui/components';
 
 import { describeGap } from './describeGap';
 
+const preventLineBreaks = (text: string) => text.replaceAll(' ', '\u00A0');
+
 /** The selected gap, with its position, its ascent and the time that it takes to cross. */
 export function GapHeader({ gap, onClose }: { gap: Gap; onClose: () => void }) {
   const formatters = useFormatters();
@@ -19,7 +21,8 @@ export function GapHeader({ gap, onClose }: { gap: Gap; onClose: () => void }) {
   const ascent = polyline.elevation && (
     <>
       <Icon name="arrow-top-right" size={14} color="textSecondary" />
-      {` ${formatters.formatHeight(measureClimb(polyline, gap).ascentM)} · `}
+      {preventLineBreaks(` ${formatters.formatHeight(measureClimb(polyline, gap).ascentM)}`)}
+      {' · '}
     </>
   );
   return (
@@ -30,7 +33,7 @@ export function GapHeader({ gap, onClose }: { gap: Gap; onClose: () => void }) {
         <>
           {`${range} · `}
           {ascent}
-          {formatDuration(schedule.getTravelMin(gap))}
+          {preventLineBreaks(formatDuration(schedule.getTravelMin(gap)))}
         </>
       }
       leading={<CategoryIcon category={gap.category} size={40} />}

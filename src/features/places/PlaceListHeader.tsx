@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { CategoryGaps } from '@core/gaps/findGaps';
+import { ScheduleControls } from '@features/schedule/ScheduleControls';
 import { ResultsHeader } from '@features/search/ResultsHeader';
 import { i18n } from '@i18n/index';
 import { getCategoryName } from '@i18n/names';
@@ -20,6 +21,7 @@ export function PlaceListHeader({ categoryGaps, onOpenOptions }: PlaceListHeader
     <View style={[styles.header, { borderColor: colors.surfaceVariant }]}>
       <ResultsHeader onOpenOptions={onOpenOptions} />
       {coverageMessage && <Banner icon="map-search-outline" message={coverageMessage} />}
+      <ScheduleControls />
     </View>
   );
 }

@@ -41,8 +41,23 @@ export function ScheduleSheet({ visible, onClose }: { visible: boolean; onClose:
   const requestClose = changes && !hasFailed ? submit : cancel;
   if (!schedule) return null;
 
+  const footer = (
+    <>
+      {hasFailed && <Banner tone="error" message={t('common.errors.saveFailed')} />}
+      <View style={styles.footer}>
+        <View accessible style={styles.fill}>
+          <Text variant="caption" color="textSecondary">
+            {t('stops.schedule.finish')}
+          </Text>
+          <Text variant="headline">{formatTimeAfter(schedule.finishTime, schedule.startTime)}</Text>
+        </View>
+        <Button label={t('common.done')} loading={isPending} onPress={submit} style={styles.fill} />
+      </View>
+    </>
+  );
+
   return (
-    <BottomSheet visible={visible} onClose={requestClose}>
+    <BottomSheet visible={visible} onClose={requestClose} footer={footer}>
       <View style={styles.fields}>
         <SheetHeader
           title={t('stops.schedule.title')}
@@ -53,16 +68,6 @@ export function ScheduleSheet({ visible, onClose }: { visible: boolean; onClose:
           schedule={schedule}
           onChange={(settings) => setChanges((current) => ({ ...current, ...settings }))}
         />
-      </View>
-      {hasFailed && <Banner tone="error" message={t('common.errors.saveFailed')} />}
-      <View style={styles.footer}>
-        <View accessible style={styles.fill}>
-          <Text variant="caption" color="textSecondary">
-            {t('stops.schedule.finish')}
-          </Text>
-          <Text variant="headline">{formatTimeAfter(schedule.finishTime, schedule.startTime)}</Text>
-        </View>
-        <Button label={t('common.done')} loading={isPending} onPress={submit} style={styles.fill} />
       </View>
     </BottomSheet>
   );

@@ -9,8 +9,9 @@ import { radii, sizes, spacing } from '@ui/tokens';
 
 import { useStartSearch } from './useStartSearch';
 
-// Below this width, the full label leaves no room for the place count beside the compact controls.
+// Outside these limits, the full label leaves no room for the place count beside compact controls.
 const FULL_LABEL_MIN_WIDTH = 385;
+const FULL_LABEL_MAX_PLACE_COUNT = 999;
 
 interface SearchControlsProps {
   /** Small buttons, for the header of the results. */
@@ -26,6 +27,7 @@ export function SearchControls({ isCompact = false, onOpenOptions }: SearchContr
   const { formatRoundedDistance } = useFormatters();
   const hasCategory = useSearchStore((state) => state.categories.length > 0);
   const corridorM = useSearchStore((state) => state.corridorM);
+  const placeCount = useSearchStore((state) => state.places.length);
   const startSearch = useStartSearch();
 
   const corridorWidth = formatRoundedDistance(corridorM);
@@ -34,7 +36,8 @@ export function SearchControls({ isCompact = false, onOpenOptions }: SearchContr
   const onSearch = hasCategory ? startSearch : onOpenOptions;
 
   if (isCompact) {
-    const fitsFullLabel = width / fontScale >= FULL_LABEL_MIN_WIDTH;
+    const fitsFullLabel =
+      width / fontScale >= FULL_LABEL_MIN_WIDTH && placeCount <= FULL_LABEL_MAX_PLACE_COUNT;
     return (
       <View style={styles.row}>
         <Button

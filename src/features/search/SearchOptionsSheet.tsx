@@ -39,8 +39,17 @@ export function SearchOptionsSheet({ visible, onClose }: SearchOptionsSheetProps
     void startSearch();
   }
 
+  const footer = (
+    <Button
+      icon="magnify"
+      label={t('places.search.action')}
+      disabled={!hasCategory}
+      onPress={closeAndSearch}
+    />
+  );
+
   return (
-    <BottomSheet visible={visible} onClose={onClose}>
+    <BottomSheet visible={visible} onClose={onClose} footer={footer}>
       <View style={styles.section}>
         <SheetHeader title={t('places.search.optionsTitle')} onClose={onClose} />
         <CategoryGrid categories={FREE_CATEGORIES} />
@@ -68,12 +77,6 @@ export function SearchOptionsSheet({ visible, onClose }: SearchOptionsSheetProps
           onChange={setCorridorM}
         />
       </View>
-      <Button
-        icon="magnify"
-        label={t('places.search.action')}
-        disabled={!hasCategory}
-        onPress={closeAndSearch}
-      />
     </BottomSheet>
   );
 }

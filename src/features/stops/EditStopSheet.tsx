@@ -37,9 +37,29 @@ export function EditStopSheet({ stop, onClose }: EditStopSheetProps) {
   const form = useStopForm(stop, onClose);
   const { requestRemoval, dialogProps } = useStopRemoval(form.cancel);
 
+  const footer = stop && (
+    <>
+      {form.hasFailed && <Banner tone="error" message={t('common.errors.saveFailed')} />}
+      <ButtonRow>
+        <Button
+          variant="destructiveTonal"
+          icon="trash-can-outline"
+          label={t('stops.edit.remove')}
+          onPress={() => requestRemoval(stop)}
+        />
+        <Button
+          label={t('common.save')}
+          disabled={form.isNameMissing}
+          loading={form.isPending}
+          onPress={form.submit}
+        />
+      </ButtonRow>
+    </>
+  );
+
   return (
     <>
-      <BottomSheet visible={stop !== null} onClose={form.requestClose}>
+      <BottomSheet visible={stop !== null} onClose={form.requestClose} footer={footer}>
         {stop && (
           <>
             <SheetHeader
@@ -69,21 +89,6 @@ export function EditStopSheet({ stop, onClose }: EditStopSheetProps) {
               departureMin={form.values.overnightDepartureMin}
               onChange={(overnightDepartureMin) => form.changeValues({ overnightDepartureMin })}
             />
-            {form.hasFailed && <Banner tone="error" message={t('common.errors.saveFailed')} />}
-            <ButtonRow>
-              <Button
-                variant="destructiveTonal"
-                icon="trash-can-outline"
-                label={t('stops.edit.remove')}
-                onPress={() => requestRemoval(stop)}
-              />
-              <Button
-                label={t('common.save')}
-                disabled={form.isNameMissing}
-                loading={form.isPending}
-                onPress={form.submit}
-              />
-            </ButtonRow>
           </>
         )}
       </BottomSheet>

@@ -1,8 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Stop } from '@core/models';
+import { ScheduleControls } from '@features/schedule/ScheduleControls';
 import { FinishMarker, StartMarker, StopNumber, useBottomPadding } from '@ui/components';
+import { spacing } from '@ui/tokens';
 
 import type { TimelineItem } from './buildTimelineItems';
 import { StopCard } from './StopCard';
@@ -10,14 +13,13 @@ import { DayHeading, EndpointRow, StopIntervalRow, TimelineRow } from './timelin
 
 interface StopTimelineProps {
   items: TimelineItem[];
-  header: ReactElement;
   footer: ReactElement;
   onEditStop: (stop: Stop) => void;
 }
 
 const getItemType = (item: TimelineItem) => item.kind;
 
-export function StopTimeline({ items, header, footer, onEditStop }: StopTimelineProps) {
+export function StopTimeline({ items, footer, onEditStop }: StopTimelineProps) {
   const paddingBottom = useBottomPadding();
 
   function renderItem({ item }: { item: TimelineItem }) {
@@ -60,9 +62,13 @@ export function StopTimeline({ items, header, footer, onEditStop }: StopTimeline
       data={items}
       renderItem={renderItem}
       getItemType={getItemType}
-      ListHeaderComponent={header}
+      ListHeaderComponent={<ScheduleControls style={styles.header} />}
       ListFooterComponent={footer}
       contentContainerStyle={{ paddingBottom }}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useGaps } from '@features/gaps/useGaps';
-import { ScheduleChips } from '@features/schedule/ScheduleChips';
-import { ScheduleSheet } from '@features/schedule/ScheduleSheet';
 import { useSchedule } from '@features/schedule/useSchedule';
 import { useOpenRouteStore } from '@state/stores';
 import { Button, EmptyState, StopsIllustration } from '@ui/components';
@@ -26,7 +24,6 @@ export function StopsScreen() {
   const schedule = useSchedule();
   const categoryGaps = useGaps();
   const [editedStopId, setEditedStopId] = useState<string | null>(null);
-  const [isScheduleOpen, setIsScheduleOpen] = useState(false);
   const items = useMemo(
     () => (polyline && schedule ? buildTimelineItems(polyline, schedule, categoryGaps) : []),
     [categoryGaps, polyline, schedule],
@@ -53,7 +50,6 @@ export function StopsScreen() {
       ) : (
         <StopTimeline
           items={items}
-          header={<ScheduleChips schedule={schedule} onPress={() => setIsScheduleOpen(true)} />}
           footer={
             <Button
               variant="text"
@@ -70,7 +66,6 @@ export function StopsScreen() {
         stop={stops.find(({ id }) => id === editedStopId) ?? null}
         onClose={() => setEditedStopId(null)}
       />
-      <ScheduleSheet visible={isScheduleOpen} onClose={() => setIsScheduleOpen(false)} />
     </View>
   );
 }

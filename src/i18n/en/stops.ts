@@ -60,6 +60,5 @@ export const stopsStrings = {
   switcher: {
     title: 'Show stops for',
     label: '{{name}}, change route',
-    loadFailedTitle: "Couldn't open this route",
   },
 } as const;

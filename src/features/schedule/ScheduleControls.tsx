@@ -1,26 +1,32 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import type { Schedule } from '@core/schedule/schedule';
 import { useFormatters } from '@features/common/useFormatters';
 import { Chip } from '@ui/components';
 import { spacing } from '@ui/tokens';
 
 import { formatDayAndTime } from './formatWallTime';
+import { ScheduleSheet } from './ScheduleSheet';
+import { useSchedule } from './useSchedule';
 
-/** The start and the speed. Both chips open the same sheet. */
-export function ScheduleChips({ schedule, onPress }: { schedule: Schedule; onPress: () => void }) {
+/** Chips with the open route's start and speed. Both open the sheet that changes them. */
+export function ScheduleControls({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation();
   const { formatSpeed } = useFormatters();
+  const schedule = useSchedule();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (!schedule) return null;
+
   const dateTime = formatDayAndTime(schedule.startTime);
   const sharedProps = {
     trailingIcon: 'menu-down',
     accessibilityHint: t('stops.schedule.openHint'),
-    onPress,
+    onPress: () => setIsSheetOpen(true),
   } as const;
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <Chip
         {...sharedProps}
         icon="clock-outline"
@@ -28,16 +34,11 @@ export function ScheduleChips({ schedule, onPress }: { schedule: Schedule; onPre
         aria-label={t('stops.schedule.start', { dateTime })}
       />
       <Chip {...sharedProps} icon="speedometer" label={formatSpeed(schedule.pace.speedKmh)} />
+      <ScheduleSheet visible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });
