@@ -15,6 +15,7 @@ import { expect, test } from '../browser/support/test';
 import { captureMapState } from './support/captureMapState';
 import { captureState } from './support/captureState';
 
+const LONG_SEARCH_TIMEOUT_MS = 240_000;
 const PLACE_WITH_HOURS = 'Burger King';
 const LONG_NAME =
   'Lunch with Marta at the little place with the blue door beside the bridge and chapel';
@@ -107,10 +108,14 @@ test('a place that the route passes twice', async ({ page }) => {
 });
 
 test('a long route after Pro lapses', async ({ page }) => {
+  test.slow();
   await openApp(page, 'subscribed');
   await importRoute(page, 'four-laps.gpx', buildOutAndBackGpx(4));
   await setBillingScenario(page, 'lapsed');
-  await searchAlongRoute(page);
+  await pressButton(page, 'Search along route');
+  await expect(page.getByRole('heading', { name: /^\d+ places$/ })).toBeVisible({
+    timeout: LONG_SEARCH_TIMEOUT_MS,
+  });
   await openPlaceSheet(page, 'Water point');
   await pressButton(page, 'Add with detour');
   await captureMapState(page, '05-detour-pro-lapsed');

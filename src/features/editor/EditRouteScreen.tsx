@@ -7,7 +7,7 @@ import { createDraftFromRoute } from '@core/editing/draft';
 import type { SegmentIndex } from '@core/geometry';
 import { PROFILE_BY_ACTIVITY, type Route } from '@core/models';
 import { useGoBack } from '@features/common/useGoBack';
-import { useOpenRouteStore, useSnackbarStore } from '@state/stores';
+import { useOpenRouteStore, useStores } from '@state/stores';
 
 import { EditorLoading } from './EditorLoading';
 import { RouteEditor } from './RouteEditor';
@@ -40,13 +40,19 @@ function SavedRouteEditor({ route, source }: { route: Route; source: SegmentInde
   const viaPoints = useOpenRouteStore((state) => state.viaPoints);
   const stops = useOpenRouteStore((state) => state.stops);
   const replaceLine = useOpenRouteStore((state) => state.replaceLine);
-  const showSnackbar = useSnackbarStore((state) => state.showSnackbar);
+  const { snackbar } = useStores();
   const savedProfile = PROFILE_BY_ACTIVITY[route.activity];
   const editor = useEditor(createDraftFromRoute(source, viaPoints, savedProfile));
   const save = useRouteSave();
 
+  // The Undo of a detour that was just added would change the line under the editor.
+  useEffect(() => {
+    const { snackbar: currentSnackbar, dismissSnackbar } = snackbar.getState();
+    if (currentSnackbar) dismissSnackbar(currentSnackbar.id);
+  }, [snackbar]);
+
   const closeSavedEditor = useEffectEvent(() => {
-    showSnackbar(t('editor.saved'));
+    snackbar.getState().showSnackbar(t('editor.saved'));
     goBack();
   });
 

@@ -5,6 +5,7 @@ import { buildPoint } from '@tests/support/editing';
 import {
   createSearchedRoute,
   OFFLINE_MESSAGE,
+  openEditor,
   openPlaceSheet,
   openStopSheet,
   renderPlaceSheet,
@@ -203,6 +204,15 @@ describe('removing a detour stop', () => {
     await pressButton('Undo');
 
     expect(services.sql.dumpTables()).toMatchObject(tablesWithoutDetour);
+  });
+
+  it("withdraws the snackbar's Undo when the editor opens", async () => {
+    await renderWithDetour();
+
+    await openEditor();
+    await advanceTime();
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   it('can keep the spur', async () => {

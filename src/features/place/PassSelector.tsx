@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -19,15 +20,23 @@ interface PassSelectorProps {
 export function PassSelector({ projections, selectedIndex, onChange }: PassSelectorProps) {
   const { t } = useTranslation();
   const { formatDistanceMark } = useFormatters();
+  const scrollRef = useRef<ScrollView>(null);
   const passCount = projections.length;
   if (passCount < 2) return null;
+
+  function revealSelectedPass() {
+    const x = Math.max(selectedIndex - 1, 0) * MIN_SEGMENT_WIDTH;
+    scrollRef.current?.scrollTo({ x, animated: false });
+  }
 
   const label = passCount === 2 ? t('place.passedTwice') : t('place.passCount', { passCount });
   return (
     <View style={styles.container}>
       <Text variant="label">{label}</Text>
       <ScrollView
+        ref={scrollRef}
         horizontal
+        onContentSizeChange={revealSelectedPass}
         alwaysBounceHorizontal={false}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.fill}
