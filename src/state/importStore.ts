@@ -19,14 +19,14 @@ const PROGRESS_STEP_COUNT = 50;
 
 export type FileSummary = Pick<IncomingFile, 'name' | 'sizeBytes'>;
 
-export interface ImportAttempt {
+interface ImportAttempt {
   origin: 'file' | 'link';
   /** Null until the file's name is known. */
   file: FileSummary | null;
   progress: number;
 }
 
-export interface ImportFailure extends ImportAttempt {
+interface ImportFailure extends ImportAttempt {
   error: unknown;
 }
 

@@ -14,6 +14,8 @@ describe('extractLinkUrl', () => {
   it.each([
     ' https://example.org/a.gpx?v=1\n',
     'See my route: https://example.org/a.gpx?v=1. Enjoy!',
+    '[My route](https://example.org/a.gpx?v=1)',
+    '“https://example.org/a.gpx?v=1”',
     'example.org/a.gpx?v=1',
   ])('finds the URL in %j', (text) => {
     expect(extractLinkUrl(text)).toBe('https://example.org/a.gpx?v=1');

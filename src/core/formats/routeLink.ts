@@ -1,7 +1,8 @@
 import { type ParsedRouteFile, type ParseOptions, parseRouteFile } from './parseRouteFile';
 import { RouteFileError } from './routeFileError';
 
-const HTTPS_URL_PATTERN = /https:\/\/[^\s<>"]*[^\s<>".,!]/i;
+// A URL alone is taken whole. Inside a message, it ends before closing punctuation.
+const HTTPS_URL_PATTERN = /^https:\/\/\S+$|https:\/\/[^\s<>"\]]*[\w/=%~-]/i;
 const SCHEMELESS_URL_PATTERN = /^[\w-]+(?:\.[\w-]+)+\/\S*$/;
 const ROUTE_CONTENT_TYPE_PATTERN = /^application\/[\w.-]*(?:gpx|kml|kmz)\b/i;
 

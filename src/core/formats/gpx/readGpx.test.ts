@@ -93,6 +93,7 @@ describe('GPX route details', () => {
   it.each([
     ['mountain_biking', 'bike'],
     ['Ride', 'bike'],
+    ['trekking_bike', 'bike'],
     ['hiking', 'hike'],
     ['walking', 'walk'],
     ['motorcycling', 'travel'],

@@ -14,7 +14,7 @@ const ELEVATION_PATTERN = /<(?:[\w.-]+:)?ele(?:\s[^<>]*)?>\s*(?:<!\[CDATA\[)?([^
 
 // The type of a track is free text: "cycling", "mountain_biking", "Ride", "trail_running".
 const ACTIVITY_PATTERNS: Record<Activity, RegExp> = {
-  hike: /hik|trek|mountaineer|run/i,
+  hike: /hik|trekking$|mountaineer|run/i,
   bike: /^(?!motor).*(?:bik|cycl|ride|mtb|gravel)/i,
   walk: /walk/i,
   travel: /driv|motor/i,

@@ -44,6 +44,17 @@ describe('KML coordinates', () => {
     });
   });
 
+  it('does not take a height above the ground for an elevation', async () => {
+    const line = buildLinePlacemark('7.61,46.41,5 7.62,46.42,5 7.63,46.43,5').replace(
+      '<LineString>',
+      '$&<altitudeMode>relativeToGround</altitudeMode>',
+    );
+
+    const actual = await parseText(line);
+
+    expect(actual.points).toEqual(buildExpectedPoints(null));
+  });
+
   it('counts a Point without numbers as skipped', async () => {
     const point = '<Placemark><Point><coordinates>,,0</coordinates></Point></Placemark>';
 

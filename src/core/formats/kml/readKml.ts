@@ -88,7 +88,10 @@ async function addLine(
   line: XmlElement,
   reportProgress: ReportProgress,
 ): Promise<void> {
-  const addPoint = (lat: number, lon: number, ele: number) => polyline.addPoint(lat, lon, ele);
+  // A height above the ground or the sea floor is not an elevation.
+  const isRelative = getChildText(line, 'altitudeMode').includes('relativeTo');
+  const addPoint = (lat: number, lon: number, ele: number) =>
+    polyline.addPoint(lat, lon, isRelative ? NaN : ele);
   const isComplete = await readTuples(getChildText(line, 'coordinates'), addPoint, reportProgress);
   if (!isComplete) {
     throw new RouteFileError(
