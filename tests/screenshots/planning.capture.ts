@@ -16,7 +16,7 @@ import { buildGpx } from '../support/routeFiles';
 import { captureState } from './support/captureState';
 
 const PLACES_REQUEST = '**/places';
-const LAST_WATER_BEFORE_PASS = /km 1[4-9]\.\d, Water/;
+const LAST_WATER_BEFORE_PASS = /km (19|20)\.\d, Water/;
 const LONG_NAME =
   'Refugi guardat de muntanya de la Vall del Madriu, Perafita i Claror, porta sud 2';
 
@@ -25,6 +25,20 @@ const toggleCategory = (page: Page, name: string) =>
 
 const waitUntilSnackbarHidden = (page: Page) =>
   expect(page.getByRole('button', { name: 'Undo' })).toBeHidden();
+
+/** A real click on a card below the fold would also scroll the tab pager sideways. */
+async function openStop(page: Page, number: number) {
+  await page
+    .getByRole('button', { name: `Stop ${number},` })
+    .last()
+    .dispatchEvent('click');
+  await expect(page.getByRole('button', { name: 'Save' })).toBeInViewport({ ratio: 1 });
+}
+
+async function closeSheet(page: Page, buttonName: string) {
+  await pressButton(page, buttonName);
+  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
+}
 
 test('Places tab', async ({ page }) => {
   await openApp(page);
@@ -106,28 +120,28 @@ test('Stops tabs', async ({ page }) => {
   await addListedStop(page, LAST_WATER_BEFORE_PASS);
   await pressTab(page, 'Stops');
 
-  await pressButton(page, /^Stop 3,/);
+  await openStop(page, 3);
   await page.getByRole('textbox', { name: 'Note' }).fill('Fill both bottles before the pass.');
   await waitUntilSnackbarHidden(page);
   await captureState(page, '06-edit-stop');
-  await pressButton(page, 'Save');
+  await closeSheet(page, 'Save');
   await captureState(page, '06-timeline');
 
   await pressButton(page, /^Start .* 08:30$/);
   await captureState(page, '06-start-and-pace');
-  await pressButton(page, 'Done');
+  await closeSheet(page, 'Done');
 
-  await pressButton(page, /^Stop 2,/);
+  await openStop(page, 2);
   await page.getByRole('textbox', { name: 'Name' }).fill('');
   await captureState(page, '06-edit-stop-empty-name');
   await pressButton(page, 'Close');
   await captureState(page, '06-edit-stop-discard');
-  await pressButton(page, 'Discard');
+  await closeSheet(page, 'Discard');
 
-  await pressButton(page, /^Stop 2,/);
+  await openStop(page, 2);
   await page.getByRole('switch', { name: 'Overnight stop' }).click();
   await captureState(page, '06-edit-stop-overnight');
-  await pressButton(page, 'Save');
+  await closeSheet(page, 'Save');
   await captureState(page, '06-timeline-overnight');
 
   await pressButton(page, 'Back');

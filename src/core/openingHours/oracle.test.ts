@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import OpeningHoursOracle from 'opening_hours';
 import { createOSMStream } from 'osm-pbf-parser-node';
 

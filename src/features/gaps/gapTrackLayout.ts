@@ -4,8 +4,8 @@ export const TICK_WIDTH = 2.5;
 export const TICK_PITCH = 4;
 
 // The mean advance of a character in the `captionStrong` style, and the padding around a label.
-const CHARACTER_WIDTH = 6.2;
-const LABEL_PADDING = 8;
+const CHARACTER_WIDTH = 6.1;
+const LABEL_PADDING = 4;
 
 /** Returns the distinct tick centres for the x `positions` on a track that is `width` wide. */
 export function snapTicks(positions: readonly number[], width: number): number[] {

@@ -16,28 +16,28 @@ export function buildPlaceListItems(
   places: readonly ProjectedPlace[],
   categoryGaps: readonly CategoryGaps[],
 ): PlaceListItem[] {
-  const placeItems: PlaceItem[] = [];
+  const itemsByDistanceM = new Map<number, PlaceListItem[]>();
+
+  function addItem(distAlongM: number, item: PlaceListItem): void {
+    const items = itemsByDistanceM.get(distAlongM);
+    if (items) items.push(item);
+    else itemsByDistanceM.set(distAlongM, [item]);
+  }
+
   for (const place of places) {
     place.projections.forEach((projection, projectionIndex) => {
-      placeItems.push({ kind: 'place', place, projection, projectionIndex });
+      addItem(projection.distAlongM, { kind: 'place', place, projection, projectionIndex });
     });
   }
-  const items: PlaceListItem[] = placeItems.sort(
-    (first, second) => first.projection.distAlongM - second.projection.distAlongM,
-  );
-
   for (const { longestGap } of categoryGaps) {
-    if (!longestGap) continue;
-    const previousIndex = items.findLastIndex((item) => getStartM(item) <= longestGap.startM);
-    items.splice(previousIndex + 1, 0, { kind: 'gap', gap: longestGap });
+    if (longestGap) addItem(longestGap.startM, { kind: 'gap', gap: longestGap });
   }
-  return items;
+
+  // A typed array sorts without calls to a comparator, which are slow on Hermes.
+  const distancesM = new Float64Array(Array.from(itemsByDistanceM.keys())).sort();
+  return Array.from(distancesM).flatMap((distanceM) => itemsByDistanceM.get(distanceM) ?? []);
 }
 
 export function getItemKey(item: PlaceListItem): string {
   return item.kind === 'gap' ? item.gap.category : `${item.place.placeId}/${item.projectionIndex}`;
-}
-
-function getStartM(item: PlaceListItem): number {
-  return item.kind === 'gap' ? item.gap.startM : item.projection.distAlongM;
 }

@@ -13,6 +13,9 @@ import { useStartSearch } from './useStartSearch';
 const FULL_LABEL_MIN_WIDTH = 385;
 const FULL_LABEL_MAX_PLACE_COUNT = 999;
 
+// Below this width, the large button has no room for an icon beside its label.
+const ICON_MIN_WIDTH = 360;
+
 interface SearchControlsProps {
   /** Small buttons, for the header of the results. */
   isCompact?: boolean;
@@ -75,7 +78,12 @@ export function SearchControls({ isCompact = false, onOpenOptions }: SearchContr
         </View>
         <Icon name="menu-down" size={22} />
       </Touchable>
-      <Button icon="magnify" label={searchLabel} onPress={onSearch} style={styles.searchButton} />
+      <Button
+        icon={width / fontScale >= ICON_MIN_WIDTH ? 'magnify' : undefined}
+        label={searchLabel}
+        onPress={onSearch}
+        style={styles.searchButton}
+      />
     </View>
   );
 }

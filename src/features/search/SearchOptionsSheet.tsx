@@ -28,10 +28,7 @@ interface SearchOptionsSheetProps {
 /** Its changes apply at once and can change the search phase, so a screen mounts it in every phase. */
 export function SearchOptionsSheet({ visible, onClose }: SearchOptionsSheetProps) {
   const { t } = useTranslation();
-  const { units, formatRoundedDistance } = useFormatters();
   const hasCategory = useSearchStore((state) => state.categories.length > 0);
-  const corridorM = useSearchStore((state) => state.corridorM);
-  const setCorridorM = useSearchStore((state) => state.setCorridorM);
   const startSearch = useStartSearch();
 
   function closeAndSearch() {
@@ -40,12 +37,15 @@ export function SearchOptionsSheet({ visible, onClose }: SearchOptionsSheetProps
   }
 
   const footer = (
-    <Button
-      icon="magnify"
-      label={t('places.search.action')}
-      disabled={!hasCategory}
-      onPress={closeAndSearch}
-    />
+    <>
+      <CorridorField />
+      <Button
+        icon="magnify"
+        label={t('places.search.action')}
+        disabled={!hasCategory}
+        onPress={closeAndSearch}
+      />
+    </>
   );
 
   return (
@@ -63,21 +63,30 @@ export function SearchOptionsSheet({ visible, onClose }: SearchOptionsSheetProps
         </View>
         <CategoryGrid categories={PRO_CATEGORIES} />
       </View>
-      <View style={styles.section}>
-        <View style={[styles.heading, styles.spread]}>
-          <Text variant="bodyStrong">{t('places.search.corridorWidth')}</Text>
-          <Text variant="label" color="primary">
-            {t('places.search.onEachSide', { distance: formatRoundedDistance(corridorM) })}
-          </Text>
-        </View>
-        <CorridorSlider
-          label={t('places.search.corridorWidth')}
-          corridorM={corridorM}
-          units={units}
-          onChange={setCorridorM}
-        />
-      </View>
     </BottomSheet>
+  );
+}
+
+function CorridorField() {
+  const { t } = useTranslation();
+  const { units, formatRoundedDistance } = useFormatters();
+  const corridorM = useSearchStore((state) => state.corridorM);
+  const setCorridorM = useSearchStore((state) => state.setCorridorM);
+  return (
+    <View style={styles.section}>
+      <View style={[styles.heading, styles.spread]}>
+        <Text variant="bodyStrong">{t('places.search.corridorWidth')}</Text>
+        <Text variant="label" color="primary">
+          {t('places.search.onEachSide', { distance: formatRoundedDistance(corridorM) })}
+        </Text>
+      </View>
+      <CorridorSlider
+        label={t('places.search.corridorWidth')}
+        corridorM={corridorM}
+        units={units}
+        onChange={setCorridorM}
+      />
+    </View>
   );
 }
 

@@ -1,26 +1,35 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Stop } from '@core/models';
+import { useGaps } from '@features/gaps/useGaps';
 import { ScheduleControls } from '@features/schedule/ScheduleControls';
+import { useSchedule } from '@features/schedule/useSchedule';
+import { useOpenRouteStore } from '@state/stores';
 import { FinishMarker, StartMarker, StopNumber, useBottomPadding } from '@ui/components';
 import { spacing } from '@ui/tokens';
 
-import type { TimelineItem } from './buildTimelineItems';
+import { buildTimelineItems, type TimelineItem } from './buildTimelineItems';
 import { StopCard } from './StopCard';
 import { DayHeading, EndpointRow, StopIntervalRow, TimelineRow } from './timelineRows';
 
 interface StopTimelineProps {
-  items: TimelineItem[];
   footer: ReactElement;
   onEditStop: (stop: Stop) => void;
 }
 
 const getItemType = (item: TimelineItem) => item.kind;
 
-export function StopTimeline({ items, footer, onEditStop }: StopTimelineProps) {
+export function StopTimeline({ footer, onEditStop }: StopTimelineProps) {
   const paddingBottom = useBottomPadding();
+  const polyline = useOpenRouteStore((state) => state.polyline);
+  const schedule = useSchedule();
+  const categoryGaps = useGaps();
+  const items = useMemo(
+    () => (polyline && schedule ? buildTimelineItems(polyline, schedule, categoryGaps) : []),
+    [categoryGaps, polyline, schedule],
+  );
 
   function renderItem({ item }: { item: TimelineItem }) {
     switch (item.kind) {

@@ -1,15 +1,12 @@
 import { useRouter } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useGaps } from '@features/gaps/useGaps';
-import { useSchedule } from '@features/schedule/useSchedule';
 import { useOpenRouteStore } from '@state/stores';
 import { Button, EmptyState, StopsIllustration } from '@ui/components';
 import { useTheme } from '@ui/theme';
 
-import { buildTimelineItems } from './buildTimelineItems';
 import { EditStopSheet } from './EditStopSheet';
 import { StopTimeline } from './StopTimeline';
 
@@ -19,16 +16,8 @@ export function StopsScreen() {
   const { colors } = useTheme();
   const router = useRouter();
   const routeId = useOpenRouteStore((state) => state.routeId);
-  const polyline = useOpenRouteStore((state) => state.polyline);
   const stops = useOpenRouteStore((state) => state.stops);
-  const schedule = useSchedule();
-  const categoryGaps = useGaps();
   const [editedStopId, setEditedStopId] = useState<string | null>(null);
-  const items = useMemo(
-    () => (polyline && schedule ? buildTimelineItems(polyline, schedule, categoryGaps) : []),
-    [categoryGaps, polyline, schedule],
-  );
-  if (!schedule) return null;
 
   const openPlaces = () => router.navigate(`/routes/${routeId}/places`);
 
@@ -49,7 +38,6 @@ export function StopsScreen() {
         </EmptyState>
       ) : (
         <StopTimeline
-          items={items}
           footer={
             <Button
               variant="text"
