@@ -14,6 +14,9 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from
 import { MAX_ZOOM, MIN_ZOOM } from '@core/map/camera';
 import type { MapLayer, MapSource, MapViewProps } from '@lib/map/mapView';
 
+// Without the filter, Chromium's software compositor blanks the top of a canvas below a sheet.
+const CONTAINER_STYLE = { position: 'absolute', inset: 0, zIndex: 0, filter: 'blur(0)' } as const;
+
 /** The map's container. Browser tests reach the map through it. */
 export interface MapElement extends HTMLDivElement {
   map?: MapLibreMap;
@@ -111,13 +114,7 @@ export function BrowserMapView({
     },
   }));
 
-  return (
-    <div
-      ref={containerRef}
-      data-testid="map"
-      style={{ position: 'absolute', inset: 0, zIndex: 0 }}
-    />
-  );
+  return <div ref={containerRef} data-testid="map" style={CONTAINER_STYLE} />;
 }
 
 function loadImages(images: MapViewProps['images']) {

@@ -10,16 +10,18 @@ import { CameraStoreContext } from './cameraStore';
 // Android delivers no touch to a child outside its parent, so the frame must enclose the children.
 const FRAME_SIZE = 280;
 
+// `style` aligns the children with the edge of the frame that faces the coordinate.
 const PLACEMENTS = {
-  above: { justifyContent: 'flex-end', direction: -1 },
-  center: { justifyContent: 'center', direction: 0 },
-  below: { justifyContent: 'flex-start', direction: 1 },
+  above: { direction: { x: 0, y: -1 }, style: { justifyContent: 'flex-end' } },
+  center: { direction: { x: 0, y: 0 }, style: { justifyContent: 'center' } },
+  below: { direction: { x: 0, y: 1 }, style: { justifyContent: 'flex-start' } },
+  right: { direction: { x: 1, y: 0 }, style: { flexDirection: 'row' } },
 } as const;
 
 interface MapAnchorProps {
   coordinate: Coordinate;
   placement?: keyof typeof PLACEMENTS;
-  /** The distance in dp from the coordinate, above or below it. */
+  /** The distance in dp from the coordinate, in the direction of `placement`. */
   offset?: number;
   children: ReactNode;
 }
@@ -37,9 +39,13 @@ export function MapAnchor({
   if (!camera || !viewport) return null;
 
   const { x, y } = convertToScreenPoint(coordinate, camera, viewport.size);
-  const { justifyContent, direction } = PLACEMENTS[placement];
-  const transform = [{ translateX: x }, { translateY: y + direction * (FRAME_SIZE / 2 + offset) }];
-  return <View style={[styles.frame, { justifyContent, transform }]}>{children}</View>;
+  const { direction, style } = PLACEMENTS[placement];
+  const distance = FRAME_SIZE / 2 + offset;
+  const transform = [
+    { translateX: x + direction.x * distance },
+    { translateY: y + direction.y * distance },
+  ];
+  return <View style={[styles.frame, style, { transform }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({

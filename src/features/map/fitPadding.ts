@@ -1,7 +1,7 @@
 import type { Padding, Size } from '@core/map/camera';
 
 /** Room around fitted bounds for a pin above them and for the attribution below them. */
-const MARGINS: Padding = { top: 52, right: 36, bottom: 44, left: 36 };
+const MARGINS: Padding = { top: 60, right: 36, bottom: 44, left: 36 };
 const RIGHT_MARGIN_WITH_CONTROLS = 76;
 
 /** On a small phone, the vertical margins shrink to this share of the uncovered height. */

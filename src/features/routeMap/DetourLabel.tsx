@@ -1,19 +1,25 @@
-import { measureBounds } from '@core/geometry';
+import { measureBounds, measureDistanceM } from '@core/geometry';
 import { MapAnchor } from '@features/map/MapAnchor';
 import { MapLabel } from '@features/map/MapLabel';
 import type { DetourOverlay } from '@features/place/PlaceSheet';
 import { spacing } from '@ui/tokens';
 
-/** Sits centred below the detour, where it covers neither the line nor the place's pin. */
-export function DetourLabel({ detour }: { detour: DetourOverlay }) {
-  const { west, south, east } = measureBounds(detour.points);
+/** A detour that is this many times wider than high would run through a label at its side. */
+const FLAT_ASPECT_RATIO = 2;
+
+/** Sits beside the middle of the detour. */
+export function DetourLabel({ detour: { points, label } }: { detour: DetourOverlay }) {
+  const { west, south, east, north } = measureBounds(points);
+  const center = { lat: (south + north) / 2, lon: (west + east) / 2 };
+  const middlePoint = points.reduce((nearest, point) =>
+    measureDistanceM(point, center) < measureDistanceM(nearest, center) ? point : nearest,
+  );
+  const halfWidthM = measureDistanceM(center, { ...center, lon: east });
+  const halfHeightM = measureDistanceM(center, { ...center, lat: north });
+  const isFlat = halfWidthM >= FLAT_ASPECT_RATIO * halfHeightM;
   return (
-    <MapAnchor
-      coordinate={{ lat: south, lon: (west + east) / 2 }}
-      placement="below"
-      offset={spacing.md}
-    >
-      <MapLabel text={detour.label} />
+    <MapAnchor coordinate={middlePoint} placement={isFlat ? 'below' : 'right'} offset={spacing.xl}>
+      <MapLabel text={label} />
     </MapAnchor>
   );
 }

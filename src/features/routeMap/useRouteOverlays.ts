@@ -27,7 +27,7 @@ export function useRouteOverlays(
   const { pass, stop: selectedStop } = useSelectedPass();
   const place = selectedStop ? undefined : pass?.place;
   const distAlongM = pass?.place.projections[pass.projectionIndex]?.distAlongM ?? 0;
-  const detourLine = detour?.points;
+  const detourLine = place && detour?.points;
   const { markers, placeCount } = usePlaceMarkers(gap, place?.placeId ?? null);
 
   const selectedPlace = useMemo(
