@@ -17,6 +17,7 @@ import { captureState } from './support/captureState';
 
 const LONG_SEARCH_TIMEOUT_MS = 240_000;
 const PLACE_WITH_HOURS = 'Burger King';
+const PLACE_ON_ROUTE = 'Versió Original';
 const LONG_NAME =
   'Lunch with Marta at the little place with the blue door beside the bridge and chapel';
 
@@ -51,6 +52,11 @@ test('a place and its stop', async ({ page }) => {
   await page.getByRole('textbox', { name: 'Name' }).fill(LONG_NAME);
   await pressButton(page, 'Save');
   await captureMapState(page, '05-place-stop-long-name');
+
+  await openPlaceSheet(page, PLACE_ON_ROUTE);
+  await pressButton(page, 'Add with detour');
+  await expect(page.getByText('No detour needed')).toBeVisible();
+  await captureMapState(page, '05-detour-not-needed');
 });
 
 test('a detour', async ({ page }) => {
@@ -86,7 +92,7 @@ test('a detour', async ({ page }) => {
 
   await pressButton(page, 'Confirm');
   await expect(page.getByText(/added with a detour$/)).toBeVisible();
-  await captureMapState(page, '05-detour-added');
+  await captureState(page, '05-detour-added');
   await openPlaceSheet(page, DETOUR_PLACE_NAME);
   await pressButton(page, 'Remove stop');
   await captureState(page, '05-detour-remove');

@@ -14,7 +14,7 @@ import {
 import { joinSlices } from './lineSlice';
 
 /** Moving a via point reroutes about this much of an imported leg beside it. */
-export const ANCHOR_DISTANCE_M = 1000;
+const ANCHOR_DISTANCE_M = 1000;
 
 /** An imported leg up to this length is rerouted whole, because an anchor would leave a stub. */
 export const MAX_UNANCHORED_LENGTH_M = 1250;

@@ -1,9 +1,16 @@
 import type { ProjectedPlace, Stop } from '@core/models';
 
-/** Returns the index of the projection of `place` that `stop` is for: the nearest along the route. */
-export function findPassIndex({ projections }: ProjectedPlace, stop: Stop): number {
+// After an edit, a stop and the projection of its place can differ slightly along the route.
+const PASS_TOLERANCE_M = 500;
+
+/**
+ * Returns the index of the projection of `place` that `stop` is for. Returns null when `place`
+ * lacks that projection, as it does once a narrower corridor excludes the stop's pass.
+ */
+export function findPassIndex({ projections }: ProjectedPlace, stop: Stop): number | null {
   const distancesM = projections.map(({ distAlongM }) => Math.abs(distAlongM - stop.distAlongM));
-  return distancesM.indexOf(Math.min(...distancesM));
+  const minDistanceM = Math.min(...distancesM);
+  return minDistanceM <= PASS_TOLERANCE_M ? distancesM.indexOf(minDistanceM) : null;
 }
 
 export function findStopAtPass(

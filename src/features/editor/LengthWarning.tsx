@@ -21,6 +21,7 @@ export function LengthWarning({ lengthM }: { lengthM: number }) {
   }
   return (
     <Banner
+      icon={null}
       message={t('editor.lengthWarning.free', { limit: formatRoundedDistance(violation.limitM) })}
       action={{
         label: t('editor.lengthWarning.seePro'),

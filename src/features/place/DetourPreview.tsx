@@ -13,6 +13,7 @@ import { Banner, Button, ButtonRow } from '@ui/components';
 
 import { DetourStats } from './DetourStats';
 import { PlaceSheetLayout } from './PlaceSheetLayout';
+import { preventLineBreaks } from './preventLineBreaks';
 import { useDetourActions } from './useDetourActions';
 
 /** What the map draws for a previewed detour. */
@@ -46,7 +47,7 @@ export function DetourPreview({ plan, distAlongM, onCancel, onOverlayChange }: D
       <PlaceSheetLayout
         category={place.category}
         title={t('place.addWithDetour')}
-        subtitle={`${getPlaceName(place)} · ${formatDistanceMark(distAlongM)}`}
+        subtitle={`${getPlaceName(place)} · ${preventLineBreaks(formatDistanceMark(distAlongM))}`}
         onClose={onCancel}
         footer={
           <>

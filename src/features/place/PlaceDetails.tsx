@@ -47,8 +47,11 @@ export function PlaceDetails({
     );
   }
 
-  const hasRoomForNote =
-    !isShortScreen && (detour.status === 'idle' || detour.status === 'routing');
+  const isRouting = detour.status === 'routing';
+  const detourIcon = getButtonIcon('directions-fork');
+  // Where the spinner replaces no icon, a shorter label keeps both buttons on one row.
+  const detourLabel = t(isRouting && !detourIcon ? 'place.routing' : 'place.addWithDetour');
+  const hasRoomForNote = !isShortScreen && (detour.status === 'idle' || isRouting);
 
   function handleAddStop() {
     void addStop(place, projection);
@@ -71,10 +74,10 @@ export function PlaceDetails({
               onPress={handleAddStop}
             />
             <Button
-              label={t('place.addWithDetour')}
+              label={detourLabel}
               variant="tonal"
-              icon={getButtonIcon('directions-fork')}
-              loading={detour.status === 'routing'}
+              icon={detourIcon}
+              loading={isRouting}
               onPress={requestDetour}
             />
           </ButtonRow>

@@ -9,6 +9,7 @@ import { useStopActions } from '@features/stops/useStopActions';
 import { useOpenRouteStore } from '@state/stores';
 import { ConfirmDialog } from '@ui/components';
 
+import { preventLineBreaks } from './preventLineBreaks';
 import { useDetourActions } from './useDetourActions';
 
 interface RemoveDetourDialogProps {
@@ -49,7 +50,7 @@ export function RemoveDetourDialog({ stop, onClose, onRemoved }: RemoveDetourDia
           title: t('place.removeDetour.title'),
           message: t('place.removeDetour.message', {
             name,
-            distance: formatShortDistance(spurLengthM),
+            distance: preventLineBreaks(formatShortDistance(spurLengthM)),
           }),
           confirmLabel: t('place.removeDetour.confirm'),
           onConfirm: () => runRemoval(removeDetourStop),

@@ -3,7 +3,7 @@ import type { ProjectedPlace, Stop } from '@core/models';
 import { useOpenRouteStore, useSearchStore } from '@state/stores';
 
 interface SelectedPass {
-  /** Absent for a stop whose place is not among the search results. */
+  /** Absent for a stop whose pass is not among the search results. */
   pass?: { place: ProjectedPlace; projectionIndex: number };
   stop?: Stop;
 }
@@ -21,5 +21,7 @@ export function useSelectedPass(): SelectedPass {
   const stop = stops.find(({ id }) => id === selection?.stopId);
   if (!stop) return {};
   const place = places.find(({ placeId }) => placeId === stop.placeId);
-  return { stop, pass: place && { place, projectionIndex: findPassIndex(place, stop) } };
+  if (!place) return { stop };
+  const projectionIndex = findPassIndex(place, stop);
+  return projectionIndex === null ? { stop } : { stop, pass: { place, projectionIndex } };
 }
