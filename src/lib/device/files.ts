@@ -1,21 +1,38 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { DEFAULT_ROUTE_NAME } from '@core/formats/fileName';
 import type { FileService, IncomingFile } from '@lib/files';
 
-const EXPORT_DIRECTORY_NAME = 'exports';
+const exportDirectory = new Directory(Paths.document, 'exports');
+const httpCacheDirectory = new Directory(Paths.cache, 'http-cache');
 
-// iOS puts a copy of each "Open with" file in Documents/Inbox.
-const INBOX_DIRECTORY_NAME = 'Inbox';
+// The picker copies each file to the first directory, and "Open with" on iOS to the second.
+const incomingDirectories = [
+  new Directory(Paths.cache, 'DocumentPicker'),
+  new Directory(Paths.document, 'Inbox'),
+];
 
-function toIncomingFile(file: File, name: string): IncomingFile {
-  // `size` is 0 or null when a content provider does not report it.
-  return { name, sizeBytes: file.size || null, readBytes: () => file.bytes() };
-}
+// A content URI ends in a file name, in "primary:Ride.gpx", or in an id such as "msf:1234".
+const FILE_NAME_PATTERN = /[^:]+\.[a-z]+$/i;
 
-function deleteContents(directory: Directory): void {
+async function deleteContents(directory: Directory): Promise<void> {
   if (!directory.exists) return;
   for (const entry of directory.list()) entry.delete();
+}
+
+function toIncomingFile(file: File, name: string): IncomingFile {
+  return {
+    name,
+    // `size` is 0 or null when a content provider does not report it.
+    sizeBytes: file.size || null,
+    async readBytes() {
+      const bytes = await file.bytes();
+      // A copy would outlive its route, and iOS would add "-1" to the next file of that name.
+      await Promise.allSettled(incomingDirectories.map(deleteContents));
+      return bytes;
+    },
+  };
 }
 
 export const deviceFiles: FileService = {
@@ -28,20 +45,19 @@ export const deviceFiles: FileService = {
 
   async openFile(uri) {
     const file = new File(uri);
-    return toIncomingFile(file, file.name);
+    return toIncomingFile(file, FILE_NAME_PATTERN.exec(file.name)?.[0] ?? DEFAULT_ROUTE_NAME);
   },
 
   async writeExport(fileName, bytes) {
-    const file = new File(Paths.document, EXPORT_DIRECTORY_NAME, fileName);
+    // File's own joining leaves "[" and "]" unescaped, which java.net.URI rejects on Android.
+    const file = new File(`${exportDirectory.uri}/${encodeURIComponent(fileName)}`);
     file.create({ intermediates: true, overwrite: true });
     file.write(bytes);
     return file.uri;
   },
 
   async deleteAllFiles() {
-    deleteContents(new Directory(Paths.document, EXPORT_DIRECTORY_NAME));
-    deleteContents(new Directory(Paths.document, INBOX_DIRECTORY_NAME));
-    deleteContents(new Directory(Paths.cache, 'DocumentPicker'));
-    deleteContents(new Directory(Paths.cache, 'http-cache'));
+    const directories = [exportDirectory, httpCacheDirectory, ...incomingDirectories];
+    await Promise.all(directories.map(deleteContents));
   },
 };
