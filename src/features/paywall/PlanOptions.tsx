@@ -42,7 +42,12 @@ export function PlanOptions({ paywall }: { paywall: Paywall }) {
       );
     case 'ready':
       return (
-        <View role="radiogroup" aria-label={t('paywall.plan')} style={styles.list}>
+        <View
+          role="radiogroup"
+          collapsable={false}
+          aria-label={t('paywall.plan')}
+          style={styles.list}
+        >
           {paywall.products.map((product) => (
             <PlanOption key={product.productId} product={product} paywall={paywall} />
           ))}

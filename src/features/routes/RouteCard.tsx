@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '@features/common/useFormatters';
 import { useNow } from '@features/common/useNow';
@@ -21,10 +21,10 @@ import {
 } from '@ui/components';
 import { playHaptic } from '@ui/haptics';
 import { ACTIVITY_ICONS, spacing } from '@ui/tokens';
+import { useIsNarrowScreen } from '@ui/useIsNarrowScreen';
 
-const MAX_CATEGORY_ICON_COUNT = 3;
-const NARROW_WINDOW_WIDTH = 360;
-const NARROW_THUMBNAIL_SIZE = 72;
+const REGULAR_LAYOUT = { thumbnailSize: THUMBNAIL_SIZE, categoryIconCount: 3 };
+const NARROW_LAYOUT = { thumbnailSize: 72, categoryIconCount: 2 };
 
 export interface MenuTarget {
   route: RouteSummary;
@@ -46,7 +46,8 @@ export const RouteCard = memo(function RouteCard({
   const { t } = useTranslation();
   const router = useRouter();
   const { units, formatDistance, formatHeight } = useFormatters();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowScreen();
+  const { thumbnailSize, categoryIconCount } = isNarrow ? NARROW_LAYOUT : REGULAR_LAYOUT;
   const now = useNow();
   const cardRef = useRef<View>(null);
 
@@ -70,10 +71,7 @@ export const RouteCard = memo(function RouteCard({
           style={styles.content}
         >
           <View style={styles.summary}>
-            <RouteThumbnail
-              polyline={route.simplifiedPolyline}
-              size={isNarrow ? NARROW_THUMBNAIL_SIZE : THUMBNAIL_SIZE}
-            />
+            <RouteThumbnail polyline={route.simplifiedPolyline} size={thumbnailSize} />
             <View style={styles.details}>
               <Text variant="title" numberOfLines={2} style={styles.name}>
                 {route.name}
@@ -87,7 +85,7 @@ export const RouteCard = memo(function RouteCard({
               </View>
               <View style={[styles.row, styles.footer]}>
                 <View style={styles.stops}>
-                  {categories.slice(0, MAX_CATEGORY_ICON_COUNT).map((category) => (
+                  {categories.slice(0, categoryIconCount).map((category) => (
                     <CategoryIcon
                       key={category}
                       category={category}

@@ -17,6 +17,7 @@ import {
 } from '@ui/components';
 import { useFadeStyle } from '@ui/motion';
 import { type ColorToken, FLOATING_SHADOW, fonts, sizes, spacing } from '@ui/tokens';
+import { useAnnouncement } from '@ui/useAnnouncement';
 
 import { type MenuTarget, RouteCard } from './RouteCard';
 
@@ -47,6 +48,7 @@ function MenuContent({ target, onRename, onDuplicate, onDelete }: MenuContentPro
   const maxBottom = useWindowDimensions().height - useBottomPadding();
   const [card, setCard] = useState({ top: 0, height: 0 });
   const [menuHeight, setMenuHeight] = useState(0);
+  useAnnouncement(t('routes.menu.open', { name: target.route.name }));
 
   useLayoutEffect(() => {
     target.cardView?.measure((_x, _y, _width, height, _pageX, top) => setCard({ top, height }));

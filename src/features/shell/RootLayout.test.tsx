@@ -72,22 +72,24 @@ describe('rendering error', () => {
   });
   afterEach(() => consoleError.mockRestore());
 
+  /** Opens the privacy page, which reads `config.termsUrl` while it renders. */
   async function renderFailingScreen() {
-    const MapView = jest.fn().mockImplementation(() => {
-      throw new Error('The map view failed to render');
+    const getTermsUrl = jest.fn((): string => {
+      throw new Error('termsUrl is unreadable');
     });
-    await renderApp({ services: { ...(await createTestServices()), MapView } });
-    await pressButton('Draw route');
-    return MapView;
+    const services = await createTestServices();
+    const config = Object.defineProperty({ ...services.config }, 'termsUrl', { get: getTermsUrl });
+    await renderApp({ initialUrl: '/privacy', services: { ...services, config } });
+    return getTermsUrl;
   }
 
   it('renders the screen again after Try again', async () => {
-    const MapView = await renderFailingScreen();
-    MapView.mockReturnValue(null);
+    const getTermsUrl = await renderFailingScreen();
+    getTermsUrl.mockReturnValue('https://wayside.example/terms');
 
     await pressButton('Try again');
 
-    expect(screen.getByRole('heading', { name: 'Draw route' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Privacy and terms' })).toBeOnTheScreen();
   });
 
   it('leads back to the Routes list', async () => {

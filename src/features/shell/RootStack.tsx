@@ -18,7 +18,12 @@ export function RootStack() {
     <ImportProvider>
       <Stack
         unstable_screenErrorBoundary={ScreenErrorBoundary}
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          // On iOS 26 the back swipe otherwise starts anywhere and competes with panning the map.
+          fullScreenGestureEnabled: false,
+          animation: isMotionReduced ? 'fade' : 'default',
+        }}
       >
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="import" options={modalOptions} />

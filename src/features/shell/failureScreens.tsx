@@ -1,4 +1,4 @@
-import { type ErrorBoundaryProps, useRouter } from 'expo-router';
+import { type ErrorBoundaryProps, usePathname, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -59,9 +59,10 @@ export function StartupFailureScreen({ error, onRetry }: { error: unknown; onRet
 export function ScreenErrorBoundary({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   const router = useRouter();
+  const pathname = usePathname();
   return (
     <RenderFailureScreen onRetry={retry}>
-      {router.canDismiss() && (
+      {pathname !== '/' && (
         <Button
           label={t('common.goToRoutes')}
           variant="text"

@@ -1,6 +1,7 @@
 import GorhomBottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EASE_OUT } from '../motion';
@@ -33,10 +34,14 @@ function DraggableSheet({ onClose, children, footer }: Omit<BottomSheetProps, 'v
   const { colors } = useTheme();
   const isOpen = use(IsOverlayOpenContext);
   const insets = useSafeAreaInsets();
-  const paddingBottom = useBottomPadding();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const homeBarPadding = useBottomPadding();
+  const paddingBottom = isKeyboardVisible ? spacing.sm : homeBarPadding;
   const sheetRef = useRef<GorhomBottomSheet>(null);
   const [swipeCount, setSwipeCount] = useState(0);
   const [footerHeight, setFooterHeight] = useState(0);
+  // The system does not scroll to a caret that is inside the scroll view but behind the footer.
+  const footerOverlap = isKeyboardVisible ? 0 : footerHeight;
 
   // A sheet that was swiped away returns when its parent refuses the request to close.
   useEffect(() => {
@@ -82,7 +87,7 @@ function DraggableSheet({ onClose, children, footer }: Omit<BottomSheetProps, 'v
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={[
             styles.footer,
-            { marginTop: -footerHeight, paddingBottom, backgroundColor: colors.surface },
+            { marginTop: -footerOverlap, paddingBottom, backgroundColor: colors.surface },
           ]}
         >
           {footer}

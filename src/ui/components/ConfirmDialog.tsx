@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../tokens';
+import { useAnnouncement } from '../useAnnouncement';
 import type { Action } from './Banner';
 import { Button, ButtonRow } from './Button';
 import { Dialog } from './Dialog';
@@ -43,6 +44,7 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
+  useAnnouncement(visible ? title : null);
   const cancelButton = (
     <Button
       label={cancelLabel ?? t('common.cancel')}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { playHaptic } from '../haptics';
 import { spacing } from '../tokens';
+import { useAnnouncement } from '../useAnnouncement';
 import type { Action } from './Banner';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
@@ -32,6 +33,7 @@ export function ErrorSheet({
   action,
   children,
 }: ErrorSheetProps) {
+  useAnnouncement(visible ? title : null);
   useEffect(() => {
     if (visible) playHaptic('error');
   }, [visible]);

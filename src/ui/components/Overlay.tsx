@@ -116,6 +116,7 @@ export function Overlay({ visible, onClose, children }: OverlayProps) {
     <Portal key={openCount}>
       <View
         aria-hidden={!isActive}
+        collapsable={false}
         onAccessibilityEscape={onClose}
         style={[styles.fill, !isOpen && styles.inert]}
       >

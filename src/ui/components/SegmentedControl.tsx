@@ -34,6 +34,7 @@ export function SegmentedControl<Value extends string | number>({
   return (
     <View
       role="radiogroup"
+      collapsable={false}
       aria-label={label}
       style={[styles.track, { backgroundColor }, floating && styles.floatingTrack, style]}
     >
@@ -79,5 +80,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.full,
   },
-  floatingSegment: { paddingHorizontal: 20 },
+  floatingSegment: { flexGrow: 0, paddingHorizontal: 20 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../tokens';
+import { useAnnouncement } from '../useAnnouncement';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -22,6 +23,7 @@ export function SheetHeader({
   leading,
   onClose,
 }: SheetHeaderProps) {
+  useAnnouncement(title);
   return (
     <View style={styles.header}>
       {leading}

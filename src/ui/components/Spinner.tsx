@@ -12,6 +12,11 @@ export function Spinner({ size = 'small', color = 'primary' }: SpinnerProps) {
   const { t } = useTranslation();
   const { resolveColor } = useTheme();
   return (
-    <ActivityIndicator aria-label={t('common.loading')} size={size} color={resolveColor(color)} />
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={t('common.loading')}
+      size={size}
+      color={resolveColor(color)}
+    />
   );
 }

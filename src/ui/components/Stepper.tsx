@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { playHaptic } from '../haptics';
 import { useTheme } from '../theme';
 import { radii } from '../tokens';
+import { useChangeAnnouncement } from '../useAnnouncement';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';
 import { Text } from './Text';
@@ -34,6 +35,7 @@ export function Stepper({
 }: StepperProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  useChangeAnnouncement(value);
   const control = (
     <View style={[styles.control, { backgroundColor: colors.background }]}>
       <StepButton
@@ -42,13 +44,7 @@ export function Stepper({
         isEnabled={canDecrement}
         onStep={onDecrement}
       />
-      <Text
-        aria-live="polite"
-        variant="bodyStrong"
-        align="center"
-        maxFontSizeMultiplier={1.3}
-        style={styles.value}
-      >
+      <Text variant="bodyStrong" align="center" maxFontSizeMultiplier={1.3} style={styles.value}>
         {value}
       </Text>
       <StepButton

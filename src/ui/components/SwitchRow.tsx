@@ -14,7 +14,7 @@ export function SwitchRow({ label, helper, value, onChange }: SwitchRowProps) {
     <ListRow
       title={label}
       subtitle={helper}
-      trailing={<Switch aria-label={label} value={value} onValueChange={onChange} />}
+      trailing={<Switch accessibilityLabel={label} value={value} onValueChange={onChange} />}
     />
   );
 }

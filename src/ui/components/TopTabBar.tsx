@@ -40,7 +40,7 @@ export function TopTabBar({
   };
 
   return (
-    <View role="tablist" onLayout={onLayout} style={[styles.bar, colorStyle]}>
+    <View role="tablist" collapsable={false} onLayout={onLayout} style={[styles.bar, colorStyle]}>
       {state.routes.map(({ key, name }, index) => (
         <Tab
           key={key}
