@@ -92,6 +92,7 @@ describe('findGapAfterStop', () => {
   it.each([
     ['the longest gap', 16_000, 36_000],
     ['a shorter gap of at least 10 km', 5000, 16_000],
+    ['a gap that starts within 1 km', 15_200, 36_000],
   ])('returns %s', (_description, distAlongM, expectedEndM) => {
     expect(findGapAfterStop(categoryGaps, buildStop({ distAlongM }))?.endM).toBe(expectedEndM);
   });

@@ -14,6 +14,9 @@ const MIN_INTERVAL_M = 1;
 // A gap of this length is worth a warning, however long the category's longest gap is.
 const NOTABLE_GAP_M = 10_000;
 
+// A village has several places of one category, and the stop is rarely at the very last one.
+const GAP_LOOKAHEAD_M = 1000;
+
 /** A searched interval without a place of `category`. */
 export interface Gap extends DistanceInterval {
   category: Category;
@@ -61,12 +64,15 @@ export function findGaps(input: GapInput): CategoryGaps[] {
   });
 }
 
-/** Returns the gap that starts at `stop`, if it is its category's longest or a notable one. */
+/** Returns the longest or a notable gap of the stop's category, if it starts just after `stop`. */
 export function findGapAfterStop(categoryGaps: readonly CategoryGaps[], stop: Stop): Gap | null {
   const entry = categoryGaps.find(({ category }) => category === stop.category);
-  const gap = entry?.gaps.find(({ startM }) => Math.abs(startM - stop.distAlongM) < MIN_INTERVAL_M);
-  if (!gap) return null;
-  return gap === entry?.longestGap || getIntervalLengthM(gap) >= NOTABLE_GAP_M ? gap : null;
+  const nextGap = entry?.gaps.find((gap) => {
+    const offsetM = gap.startM - stop.distAlongM;
+    if (offsetM < -MIN_INTERVAL_M || offsetM > GAP_LOOKAHEAD_M) return false;
+    return gap === entry.longestGap || getIntervalLengthM(gap) >= NOTABLE_GAP_M;
+  });
+  return nextGap ?? null;
 }
 
 function findLongestInterval(gaps: readonly Gap[]): Gap | null {

@@ -11,6 +11,7 @@ import { useTheme } from '@ui/theme';
 import { CATEGORY_ICONS, spacing } from '@ui/tokens';
 
 import { describeGap } from './describeGap';
+import { GapCaption } from './GapCaption';
 import { GapTrack, type GapTrackProps } from './GapTrack';
 
 export const GAP_ROW_PITCH = 28;
@@ -27,8 +28,10 @@ interface GapChartProps {
  * no space between them, so a press anywhere on the chart selects the nearest one.
  */
 export function GapChart({ rows, lengthM, focusedCategory, onSelectGap }: GapChartProps) {
+  const focusedGap = rows.find((row) => row.category === focusedCategory)?.longestGap;
   return (
     <View>
+      {focusedGap && <GapCaption gap={focusedGap} lengthM={lengthM} />}
       {rows.map((row) => (
         <GapChartRow
           key={row.category}

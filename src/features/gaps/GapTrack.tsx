@@ -12,7 +12,14 @@ import { type ThemeColor, useTheme } from '@ui/theme';
 import { useLayoutWidth } from '@ui/useLayoutWidth';
 
 import { describeGap } from './describeGap';
-import { chooseLabel, snapTicks, TICK_PITCH, TICK_WIDTH } from './gapTrackLayout';
+import {
+  chooseLabel,
+  type Extent,
+  getBarExtent,
+  snapTicks,
+  TICK_PITCH,
+  TICK_WIDTH,
+} from './gapTrackLayout';
 
 const TRACK_HEIGHT = 22;
 const TRACK_RADIUS = 6;
@@ -25,22 +32,12 @@ export interface GapTrackProps {
   isFocused: boolean;
 }
 
-interface Extent {
-  left: number;
-  width: number;
-}
-
 /** Draws a category's places as ticks, its longest gap, and the intervals that were not searched. */
 export const GapTrack = memo(function GapTrack({ row, lengthM, isFocused }: GapTrackProps) {
   const { t } = useTranslation();
   const { colors, categoryColors } = useTheme();
   const { width, onLayout } = useLayoutWidth();
   const getX = createDistanceScale(lengthM, width, 0);
-
-  function getExtent({ startM, endM }: DistanceInterval, inset: number): Extent {
-    const extentWidth = Math.max(getX(endM - startM) - 2 * inset, TICK_PITCH);
-    return { left: getX((startM + endM) / 2) - extentWidth / 2, width: extentWidth };
-  }
 
   // The round caps add TICK_WIDTH to the length of each line.
   const lineLength = TICK_HEIGHT - TICK_WIDTH;
@@ -61,7 +58,7 @@ export const GapTrack = memo(function GapTrack({ row, lengthM, isFocused }: GapT
       {row.unsearchedIntervals.map((interval) => (
         <IntervalBar
           key={interval.startM}
-          extent={getExtent(interval, 0)}
+          extent={getBarExtent(interval, getX, 0)}
           labels={[t('places.gaps.notSearched'), '?']}
           labelColor="textSecondary"
           style={{
@@ -74,7 +71,7 @@ export const GapTrack = memo(function GapTrack({ row, lengthM, isFocused }: GapT
       {row.longestGap && (
         <GapBar
           gap={row.longestGap}
-          extent={getExtent(row.longestGap, TICK_PITCH)}
+          extent={getBarExtent(row.longestGap, getX, TICK_PITCH)}
           isFocused={isFocused}
         />
       )}

@@ -14,6 +14,9 @@ import { CATEGORY_ICONS, spacing } from '@ui/tokens';
 import type { StopItem } from './buildTimelineItems';
 import { listStopDetails, type StopDetail } from './listStopDetails';
 
+// Distance marks have one decimal place, so a gap this near starts at the stop's own mark.
+const SAME_MARK_DISTANCE_M = 100;
+
 export function StopCard({ item, onPress }: { item: StopItem; onPress: () => void }) {
   const { t } = useTranslation();
   const { categoryColors } = useTheme();
@@ -24,6 +27,10 @@ export function StopCard({ item, onPress }: { item: StopItem; onPress: () => voi
   const mark = formatters.formatDistanceMark(stop.distAlongM);
   const time = formatTime(item.arrivalTime);
   const details = listStopDetails(item);
+  const gapStart =
+    gap && gap.startM - stop.distAlongM >= SAME_MARK_DISTANCE_M
+      ? t('stops.timeline.afterMark', { mark: formatters.formatDistanceMark(gap.startM) })
+      : t('stops.timeline.afterStop');
   const labelParts = [
     t('stops.timeline.stop', { number }),
     stop.name,
@@ -32,7 +39,7 @@ export function StopCard({ item, onPress }: { item: StopItem; onPress: () => voi
     stop.detour && t('stops.timeline.detour'),
     t('stops.arrival', { time }),
     ...details.flatMap(({ title, text }) => [title, text]),
-    gap && `${describeGap(gap, formatters).title} ${t('stops.timeline.afterStop')}`,
+    gap && `${describeGap(gap, formatters).title} ${gapStart}`,
   ];
 
   return (
@@ -60,7 +67,7 @@ export function StopCard({ item, onPress }: { item: StopItem; onPress: () => voi
             <DetailLine key={detail.icon} {...detail} />
           ))}
         </View>
-        {gap && <GapFooter gap={gap} />}
+        {gap && <GapFooter gap={gap} start={gapStart} />}
       </Card>
     </Touchable>
   );
@@ -84,14 +91,13 @@ function DetailLine({ icon, color, title, text }: StopDetail) {
   );
 }
 
-function GapFooter({ gap }: { gap: Gap }) {
-  const { t } = useTranslation();
+function GapFooter({ gap, start }: { gap: Gap; start: string }) {
   const { categoryColors, getCategoryTint } = useTheme();
   const { icon, title } = describeGap(gap, useFormatters());
   return (
     <View style={[styles.footer, { backgroundColor: getCategoryTint(gap.category) }]}>
       <IconLine icon={icon} color={categoryColors[gap.category]}>
-        <Text variant="label">{title}</Text> {t('stops.timeline.afterStop')}
+        <Text variant="label">{title}</Text> {start}
       </IconLine>
     </View>
   );

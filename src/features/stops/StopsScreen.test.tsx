@@ -1,7 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildPlace, offsetCoordinate } from '@tests/support/fixtures';
 import { pressButton, pressTab, setOnline } from '@tests/support/flows';
-import { BAKERY, failNextWrite, getButtonLabels, openTimeline } from '@tests/support/planningFlows';
+import {
+  BAKERY,
+  failNextWrite,
+  FOUNTAIN,
+  getButtonLabels,
+  openTimeline,
+} from '@tests/support/planningFlows';
 import { renderApp } from '@tests/support/renderApp';
 
 const STOP_CARD = /^Stop \d+,/;
@@ -28,6 +35,14 @@ describe('the timeline', () => {
       'Stop 1, Fountain, Water, km 2.0, Arrival 09:00, No water for 8 km after this stop',
       'Stop 2, Bakery, Groceries, km 6.0, Arrival 10:15, Open, until 10:30',
     ]);
+  });
+
+  it('says where a gap starts when another place follows the stop', async () => {
+    const tap = buildPlace({ placeId: 'water:node:3', ...offsetCoordinate({ northM: 2500 }) });
+
+    await openTimeline([FOUNTAIN, tap]);
+
+    expect(screen.getByText('No water for 7.5 km after km 2.5')).toBeOnTheScreen();
   });
 
   it('shows hours that it cannot evaluate as text', async () => {

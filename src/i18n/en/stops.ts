@@ -17,6 +17,7 @@ export const stopsStrings = {
     overnight: 'Overnight',
     departure: 'leave {{time}}',
     afterStop: 'after this stop',
+    afterMark: 'after {{mark}}',
     addStop: 'Add a stop',
     editHint: 'Edits the stop',
   },

@@ -13,21 +13,28 @@ export async function pressButtonRepeatedly(page: Page, name: string, pressCount
   for (let index = 0; index < pressCount; index++) await pressButton(page, name);
 }
 
+function centerAndGetLabel(element: Element): string {
+  element.scrollIntoView({ block: 'center' });
+  return element.ariaLabel!;
+}
+
 /** Scrolls the list in the middle of the screen down to a button. Lists render only nearby rows. */
 export async function scrollToButton(page: Page, name: string | RegExp) {
   const button = page.getByRole('button', { name, exact: true }).first();
   const { width, height } = page.viewportSize()!;
   await page.mouse.move(width / 2, height * 0.6);
-  await expect(async () => {
-    if (!(await button.isVisible())) await page.mouse.wheel(0, height / 2);
-    await expect(button).toBeVisible({ timeout: 200 });
-  }).toPass({ intervals: [0], timeout: 90_000 });
 
   // Rows are recycled, so after further scrolling only the full label finds the same button.
-  const label = await button.evaluate((element) => {
-    element.scrollIntoView({ block: 'center' });
-    return element.ariaLabel!;
-  });
+  let label = '';
+  await expect(async () => {
+    if (await button.isVisible()) {
+      label = await button.evaluate(centerAndGetLabel, null, { timeout: 2000 });
+    } else {
+      await page.mouse.wheel(0, height / 2);
+    }
+    expect(label).not.toBe('');
+    await expect(button).toBeInViewport({ timeout: 1000 });
+  }).toPass({ intervals: [150], timeout: 90_000 });
   return page.getByRole('button', { name: label, exact: true }).first();
 }
 
