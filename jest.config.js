@@ -27,6 +27,7 @@ const transformedPackages = [
 
 const sharedProjectConfig = {
   moduleNameMapper,
+  modulePathIgnorePatterns: ['<rootDir>/.cache/', '<rootDir>/dev/dist/'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['./tests/support/setupNativeModules.ts'],
   transformIgnorePatterns: [
@@ -43,6 +44,11 @@ module.exports = {
       ...sharedProjectConfig,
       preset: 'jest-expo/ios',
       testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    },
+    {
+      ...sharedProjectConfig,
+      preset: 'jest-expo/android',
+      testMatch: ['<rootDir>/tests/acceptance/*.test.tsx'],
     },
   ],
 };

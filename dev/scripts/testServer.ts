@@ -5,17 +5,15 @@ import { connectToMysql } from './database';
 import { parseDsn } from './dsn';
 import { requireGo, ROOT_DIRECTORY, runScript } from './script';
 
+const GO_MODULE_DIRECTORIES = ['server', 'dev/basemap/extract'];
+
 // Skipped tests appear only with -v, which also prints these lines for every test.
-const PROGRESS_LINE_PATTERN = /^\s*(=== |--- PASS|PASS$|\?\s)/;
+const PROGRESS_LINE_PATTERN = /^\s*(=== |--- PASS|PASS$|\?\s|$)/;
 
-runScript(async () => {
-  requireGo();
-  const connection = await connectToMysql(parseDsn(process.env.DATABASE_DSN));
-  await connection.end();
-
+function testGoModule(directory: string): void {
   const { stdout, status } = spawnSync(
     'go',
-    ['-C', 'server', 'test', '-v', '-count=1', ...process.argv.slice(2), './...'],
+    ['-C', directory, 'test', '-v', '-count=1', ...process.argv.slice(2), './...'],
     {
       cwd: ROOT_DIRECTORY,
       encoding: 'utf8',
@@ -24,17 +22,22 @@ runScript(async () => {
     },
   );
   const lines = stdout.split('\n');
-  const countResults = (result: string) =>
-    lines.filter((line) => line.includes(`--- ${result}:`)).length;
-  const skippedCount = countResults('SKIP');
-
-  console.log(lines.filter((line) => !PROGRESS_LINE_PATTERN.test(line)).join('\n'));
-  console.log(
-    `server: ${countResults('PASS')} passed, ${countResults('FAIL')} failed, ${skippedCount} skipped`,
+  const [passedCount, failedCount, skippedCount] = ['PASS', 'FAIL', 'SKIP'].map(
+    (result) => lines.filter((line) => line.includes(`--- ${result}:`)).length,
   );
 
-  if (status !== 0) throw new Error(`go test exited with status ${status}`);
-  if (skippedCount > 0 && process.env.CI && process.env.TEST_DATA_DIRECTORY) {
+  console.log(lines.filter((line) => !PROGRESS_LINE_PATTERN.test(line)).join('\n'));
+  console.log(`${passedCount} passed, ${failedCount} failed, ${skippedCount} skipped`);
+
+  if (status !== 0) throw new Error(`go test exited with status ${status} in ${directory}`);
+  if (skippedCount && process.env.CI && process.env.TEST_DATA_DIRECTORY) {
     throw new Error('No test may be skipped while TEST_DATA_DIRECTORY is set.');
   }
+}
+
+runScript(async () => {
+  requireGo();
+  const connection = await connectToMysql(parseDsn(process.env.DATABASE_DSN));
+  await connection.end();
+  GO_MODULE_DIRECTORIES.forEach(testGoModule);
 });
