@@ -107,11 +107,6 @@ export function BrowserMapView({
     easeTo(camera, durationMs) {
       loadedMap?.easeTo({ ...camera, duration: durationMs });
     },
-    async getClusterExpansionZoom(sourceId, clusterId) {
-      const source = loadedMap?.getSource<GeoJSONSource>(sourceId);
-      if (!source) throw new Error(`sourceId "${sourceId}" is not on the map`);
-      return source.getClusterExpansionZoom(clusterId);
-    },
   }));
 
   return <div ref={containerRef} data-testid="map" style={CONTAINER_STYLE} />;

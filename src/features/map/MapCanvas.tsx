@@ -76,11 +76,13 @@ export function MapCanvas({
   const sources = useOverlaySources(overlays, { location, zoomLevel: zoomLevel ?? 0 });
   const spareHeight = (size?.height ?? Infinity) - topInset - bottomInset - FOOTER_HEIGHT;
   const { setViewport, fitBounds, showCoordinate } = cameraStore.getState();
+  const hasSelectedPin = Boolean(overlays.selectedPlace ?? overlays.selectedStopId);
 
   useLayoutEffect(() => {
-    if (size)
-      setViewport({ size, padding: getFitPadding(size, { topInset, bottomInset, hasControls }) });
-  }, [size, topInset, bottomInset, hasControls, setViewport]);
+    if (!size) return;
+    const padding = getFitPadding(size, { topInset, bottomInset, hasControls, hasSelectedPin });
+    setViewport({ size, padding });
+  }, [size, topInset, bottomInset, hasControls, hasSelectedPin, setViewport]);
 
   useEffect(() => {
     if (zoomLevel !== null) onZoomLevelChange?.(zoomLevel);

@@ -12,10 +12,10 @@ import type { MapPress } from './mapOverlays';
 import { MARKER_IMAGES } from './overlays/markerImages';
 import { resolvePress } from './resolvePress';
 import type { BasemapStyle } from './useBasemapStyle';
-import { PLACES_SOURCE_ID } from './useOverlaySources';
 
-/** At exactly its expansion zoom, a cluster's members still touch each other. */
-const CLUSTER_EXTRA_ZOOM = 0.75;
+// MapLibre Native's getClusterExpansionZoom aborts the process when new search results have
+// replaced the cluster, so a press zooms in by a fixed step.
+const CLUSTER_ZOOM_STEP = 2;
 
 interface MapSurfaceProps {
   basemap: BasemapStyle;
@@ -57,15 +57,11 @@ export function MapSurface({ basemap, cameraStore, sources, onPress }: MapSurfac
   // Its identity is stable, so that a render of the screen does not render every source.
   const handlePress = useCallback(
     (viewPress: MapViewPress) => {
-      const { releaseFocus, showCoordinate } = cameraStore.getState();
+      const { releaseFocus, zoomIn } = cameraStore.getState();
       const press = resolvePress(viewPress);
       releaseFocus();
-      if (press.kind !== 'cluster') return onPressRef.current?.(press);
-      viewRef.current?.getClusterExpansionZoom(PLACES_SOURCE_ID, press.clusterId).then(
-        (zoom) => showCoordinate(press.center, zoom + CLUSTER_EXTRA_ZOOM),
-        // New search results have replaced the cluster since the press.
-        () => showCoordinate(press.center),
-      );
+      if (press.kind === 'cluster') zoomIn(press.center, CLUSTER_ZOOM_STEP);
+      else onPressRef.current?.(press);
     },
     [cameraStore],
   );

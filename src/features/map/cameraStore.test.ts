@@ -41,6 +41,15 @@ describe('createCameraStore', () => {
     expect(store.getState().targetCamera?.zoom).toBe(USER_CAMERA.zoom);
   });
 
+  it('zooms in from the current zoom', () => {
+    const store = createLaidOutStore();
+    store.getState().reportCamera({ ...USER_CAMERA, zoom: 11.5 }, true);
+
+    store.getState().zoomIn(USER_CAMERA.center, 2);
+
+    expect(store.getState().targetCamera?.zoom).toBe(13.5);
+  });
+
   it('applies a request from before the first layout', () => {
     const store = createCameraStore(BOUNDS);
     store.getState().showCoordinate({ lat: 50, lon: 11 });

@@ -5,6 +5,7 @@ import { measureBounds } from '@core/geometry';
 import {
   type Camera,
   fitCameraToBounds,
+  MAX_ZOOM,
   type Padding,
   type Size,
   STREET_ZOOM,
@@ -31,7 +32,8 @@ interface CameraState {
   setViewport(viewport: Viewport): void;
   /** Keeps `bounds` in view as the viewport changes, until `releaseFocus` or a gesture. */
   fitBounds(bounds: Bounds): void;
-  showCoordinate(coordinate: Coordinate, zoom?: number): void;
+  showCoordinate(coordinate: Coordinate): void;
+  zoomIn(center: Coordinate, zoomStep: number): void;
   releaseFocus(): void;
   reportCamera(camera: Camera, isUserGesture: boolean): void;
 }
@@ -45,6 +47,8 @@ export function createCameraStore(initialBounds: Bounds): CameraStore {
   let focus: Focus | null = { bounds: initialBounds };
 
   return createStore<CameraState>((set, get) => {
+    const getZoom = () => get().camera?.zoom ?? 0;
+
     function setFocus(nextFocus: Focus | null): void {
       focus = nextFocus;
       const { viewport, camera } = get();
@@ -63,10 +67,13 @@ export function createCameraStore(initialBounds: Bounds): CameraStore {
         setFocus(focus);
       },
       // A user who has zoomed in past street level stays there while the bounds fit.
-      fitBounds: (bounds) =>
-        setFocus({ bounds, maxZoom: Math.max(STREET_ZOOM, get().camera?.zoom ?? 0) }),
-      showCoordinate: (coordinate, zoom) =>
-        setFocus({ bounds: measureBounds([coordinate]), maxZoom: zoom }),
+      fitBounds: (bounds) => setFocus({ bounds, maxZoom: Math.max(STREET_ZOOM, getZoom()) }),
+      showCoordinate: (coordinate) => setFocus({ bounds: measureBounds([coordinate]) }),
+      zoomIn: (center, zoomStep) =>
+        setFocus({
+          bounds: measureBounds([center]),
+          maxZoom: Math.min(MAX_ZOOM, getZoom() + zoomStep),
+        }),
       releaseFocus: () => setFocus(null),
       reportCamera(camera, isUserGesture) {
         if (isUserGesture) focus = null;

@@ -8,7 +8,6 @@ import type { MapPress, PressTarget } from './mapOverlays';
 
 interface ClusterPress {
   kind: 'cluster';
-  clusterId: number;
   center: Coordinate;
 }
 
@@ -25,9 +24,7 @@ export function resolvePress({ coordinate, features }: MapViewPress): MapPress |
   if (!marker) return { kind: 'route', coordinate };
 
   const { center, properties } = marker;
-  if ('cluster_id' in properties) {
-    return { kind: 'cluster', clusterId: properties.cluster_id, center };
-  }
+  if ('cluster_id' in properties) return { kind: 'cluster', center };
   return { ...(properties as PressTarget), coordinate };
 }
 

@@ -26,8 +26,6 @@ import {
 import { usePinData } from './usePinData';
 import { useSerializedBatches } from './useSerializedBatches';
 
-export const PLACES_SOURCE_ID = 'places';
-
 /**
  * Returns every overlay's source, bottom to top. An unused source stays in the list without
  * features, because MapLibre Native puts a layer that is mounted later on top of all others.
@@ -71,7 +69,7 @@ export function useOverlaySources(
       hitSlop: editing ? 16 : undefined,
     }),
     useSource({
-      id: PLACES_SOURCE_ID,
+      id: 'places',
       data: useMemo(() => serializePlaces(places ?? []), [places]),
       layers: layers.places,
       options: PLACE_SOURCE_OPTIONS,

@@ -15,7 +15,7 @@ import {
 import { useNewStopScale } from './useNewStopScale';
 
 /** Closer than this many dp, a pin would hide the number of the previous one. */
-const MIN_PIN_DISTANCE = 20;
+const MIN_PIN_DISTANCE = 24;
 
 /** Returns the GeoJSON of the stops and the selected place. */
 export function usePinData(overlays: MapOverlays, zoomLevel: number): string {

@@ -2,21 +2,18 @@ import {
   Camera,
   type CameraRef,
   GeoJSONSource,
-  type GeoJSONSourceRef,
   Images,
   Layer,
   type LngLat,
   Map as MapLibreMap,
   type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
-import { memo, type RefObject, useImperativeHandle, useMemo, useRef } from 'react';
+import { memo, useImperativeHandle, useMemo, useRef } from 'react';
 
 import { type Camera as MapCamera, MAX_ZOOM, MIN_ZOOM } from '@core/map/camera';
 import type { Coordinate } from '@core/models';
 
 import type { MapSource, MapViewProps } from './mapView';
-
-type SourceRefs = Record<string, GeoJSONSourceRef | null>;
 
 /** Draws style-spec sources and layers with MapLibre Native. */
 export function DeviceMapView({
@@ -31,7 +28,6 @@ export function DeviceMapView({
   onPress,
 }: MapViewProps) {
   const cameraRef = useRef<CameraRef>(null);
-  const sourcesRef = useRef<SourceRefs>({});
   const initialViewState = useMemo(() => convertCamera(initialCamera), [initialCamera]);
   const sdfImages = useMemo(
     () =>
@@ -44,11 +40,6 @@ export function DeviceMapView({
   useImperativeHandle(ref, () => ({
     easeTo(camera, durationMs) {
       cameraRef.current?.easeTo({ ...convertCamera(camera), duration: durationMs });
-    },
-    async getClusterExpansionZoom(sourceId, clusterId) {
-      const source = sourcesRef.current[sourceId];
-      if (!source) throw new Error(`sourceId "${sourceId}" is not mounted`);
-      return source.getClusterExpansionZoom(clusterId);
     },
   }));
 
@@ -86,7 +77,7 @@ export function DeviceMapView({
       />
       <Images images={sdfImages} />
       {sources.map((source) => (
-        <DeviceSource key={source.id} source={source} sourcesRef={sourcesRef} onPress={onPress} />
+        <DeviceSource key={source.id} source={source} onPress={onPress} />
       ))}
     </MapLibreMap>
   );
@@ -96,20 +87,12 @@ const MemoizedLayer = memo(Layer);
 
 interface DeviceSourceProps extends Pick<MapViewProps, 'onPress'> {
   source: MapSource;
-  sourcesRef: RefObject<SourceRefs>;
 }
 
-const DeviceSource = memo(function DeviceSource({
-  source,
-  sourcesRef,
-  onPress,
-}: DeviceSourceProps) {
+const DeviceSource = memo(function DeviceSource({ source, onPress }: DeviceSourceProps) {
   const { id, data, layers, options, hitSlop } = source;
   return (
     <GeoJSONSource
-      ref={(sourceRef) => {
-        sourcesRef.current[id] = sourceRef;
-      }}
       testID={`map-source-${id}`}
       id={id}
       data={data}

@@ -41,10 +41,9 @@ export interface MapViewPress {
   features: Feature[];
 }
 
-/** Its methods may be called only after `onLoad`. */
 export interface MapViewHandle {
+  /** May be called only after `onLoad`. */
   easeTo(camera: Camera, durationMs: number): void;
-  getClusterExpansionZoom(sourceId: string, clusterId: number): Promise<number>;
 }
 
 export interface MapViewProps {
