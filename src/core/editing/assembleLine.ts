@@ -7,7 +7,7 @@ import {
 import type { RoutePoint, ViaPoint } from '@core/models';
 
 import { isViaPointAtLegStart, type ResolvedDraft } from './draft';
-import { getInnerSpan, getSlicePoints, getSliceStart, type LineSlice } from './lineSlice';
+import { appendPointsAfterStart, getInnerSpan, getSliceStart, type LineSlice } from './lineSlice';
 
 /**
  * Joins the legs of `draft` into one line. Its retained spans are the parts that come from
@@ -27,10 +27,7 @@ export function assembleLine(draft: ResolvedDraft, savedPolyline?: MeasuredPolyl
     const firstIndex = sharesStart ? points.length - 1 : points.length;
     // A point that two slices share keeps the elevation that it has in the saved line.
     if (isSaved || !sharesStart) points[firstIndex] = start;
-    const slicePoints = getSlicePoints(slice);
-    for (let index = 1; index < slicePoints.length; index++) {
-      points.push(getPoint(slicePoints, index));
-    }
+    appendPointsAfterStart(points, slice);
 
     const span = getInnerSpan(slice);
     if (isSaved && span.startIndex <= span.endIndex) {

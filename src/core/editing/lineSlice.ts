@@ -45,14 +45,17 @@ export function getSliceEnd(slice: LineSlice): RoutePoint {
   return getPointAtPosition(slice.source.polyline, slice.endPosition);
 }
 
-export function getSlicePoints(slice: LineSlice): RoutePoint[] {
-  const { startIndex, endIndex } = getInnerSpan(slice);
-  const startPoints = startIndex === slice.startPosition ? [] : [getSliceStart(slice)];
-  const endPoints = endIndex === slice.endPosition ? [] : [getSliceEnd(slice)];
-  return startPoints.concat(
-    slice.source.polyline.points.slice(startIndex, endIndex + 1),
-    endPoints,
-  );
+/** Appends every point of `slice` but its first to `points`. */
+export function appendPointsAfterStart(points: RoutePoint[], slice: LineSlice): void {
+  const { source, startPosition, endPosition } = slice;
+  const sourcePoints = source.polyline.points;
+  // Each edit runs this loop over the whole route, so it makes no call and no intermediate copy.
+  let pointCount = points.length;
+  for (let index = Math.floor(startPosition) + 1; index < endPosition; index++) {
+    const point = sourcePoints[index];
+    if (point) points[pointCount++] = point;
+  }
+  if (endPosition > startPosition) points.push(getSliceEnd(slice));
 }
 
 /** Returns the position in `slice` at which to split it, near `distAlongM` of its source. */

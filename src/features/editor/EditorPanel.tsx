@@ -14,6 +14,7 @@ import {
   Text,
 } from '@ui/components';
 import { spacing } from '@ui/tokens';
+import { useAnnouncement } from '@ui/useAnnouncement';
 
 import { LengthWarning } from './LengthWarning';
 import type { Editor } from './useEditor';
@@ -38,9 +39,10 @@ export function EditorPanel({
   onSave,
 }: EditorPanelProps) {
   const { t } = useTranslation();
-  const { getDistanceParts, units } = useFormatters();
+  const { formatDistance, getDistanceParts, units } = useFormatters();
   const isCompact = useIsShortScreen();
   const { summary } = editor;
+  useAnnouncement(summary && formatDistance(summary.lengthM));
   if (!summary) return <DrawingPrompt editor={editor} />;
 
   const distance = getDistanceParts(summary.lengthM);
@@ -49,7 +51,7 @@ export function EditorPanel({
     <SheetSurface showHandle={false} style={styles.surface}>
       <View style={styles.row}>
         <View style={styles.text}>
-          <Text variant="display" aria-live="polite">
+          <Text variant="display">
             {distance.value}
             <Text variant="bodyStrong" color="textSecondary">{` ${distance.unit}`}</Text>
           </Text>
@@ -118,14 +120,14 @@ function RouteFigures({
 function DrawingPrompt({ editor }: { editor: Editor }) {
   const { t } = useTranslation();
   const step = editor.draft.targets.length === 0 ? 'start' : 'finish';
+  const prompt = editor.isRouting ? t('editor.status.routing') : t(`editor.${step}Prompt`);
+  useAnnouncement(prompt);
   return (
     <SheetSurface showHandle={false}>
       <View style={styles.row}>
         <IconTile icon="gesture-tap" />
-        <View aria-live="polite" style={styles.text}>
-          <Text variant="title">
-            {editor.isRouting ? t('editor.status.routing') : t(`editor.${step}Prompt`)}
-          </Text>
+        <View style={styles.text}>
+          <Text variant="title">{prompt}</Text>
           <Text variant="bodySmall" color="textSecondary">
             {t(`editor.${step}PromptDetail`)}
           </Text>

@@ -53,8 +53,9 @@ export function RouteEditor({
     />
   );
 
+  // Were the root view flattened, a change of its pointerEvents would re-parent the native map.
   return (
-    <View style={[styles.fill, save.isSaving && styles.inert]}>
+    <View collapsable={false} style={[styles.fill, save.isSaving && styles.inert]}>
       {/* On iOS a back swipe from anywhere on the screen would interrupt a drag to the right. */}
       <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <ScreenHeader
