@@ -4,7 +4,6 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import type { CategoryGaps, Gap } from '@core/gaps/findGaps';
-import type { DistanceInterval } from '@core/models';
 import { useFormatters } from '@features/common/useFormatters';
 import { blendColors } from '@ui/color';
 import { createDistanceScale, Text } from '@ui/components';
@@ -32,7 +31,7 @@ export interface GapTrackProps {
   isFocused: boolean;
 }
 
-/** Draws a category's places as ticks, its longest gap, and the intervals that were not searched. */
+/** Draws a category's places as ticks, its longest gap and its unsearched intervals. */
 export const GapTrack = memo(function GapTrack({ row, lengthM, isFocused }: GapTrackProps) {
   const { t } = useTranslation();
   const { colors, categoryColors } = useTheme();

@@ -26,7 +26,7 @@ export function getBarExtent(
   return { left: getX((startM + endM) / 2) - width / 2, width };
 }
 
-/** Centres `caption` on `bar`, inside the track. Null when it fits the bar, or not even the track. */
+/** Centres `caption` on `bar` in the track. Null if it fits the bar or exceeds the track. */
 export function getCaptionLeft(caption: string, bar: Extent, trackWidth: number): number | null {
   const width = estimateLabelWidth(caption);
   if (width <= bar.width || width > trackWidth) return null;

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { type CategoryGaps, findGaps } from '@core/gaps/findGaps';
 import { useOpenRouteStore, useSearchStore } from '@state/stores';
 
-/** Returns one entry for each selected category. Returns none during a search or without results. */
+/** Returns one entry for each selected category, or none during a search or without results. */
 export function useGaps(): CategoryGaps[] {
   const lengthM = useOpenRouteStore((state) => state.polyline?.lengthM ?? 0);
   const coverage = useOpenRouteStore((state) => state.coverage);

@@ -11,7 +11,7 @@ export interface PlaceItem {
 
 export type PlaceListItem = PlaceItem | { kind: 'gap'; gap: Gap };
 
-/** Lists every pass of `places` in route order, with each category's longest gap where it starts. */
+/** Lists every pass of `places` in route order, with each category's longest gap at its start. */
 export function buildPlaceListItems(
   places: readonly ProjectedPlace[],
   categoryGaps: readonly CategoryGaps[],

@@ -6,15 +6,13 @@ import { useSearchStore } from '@state/stores';
 import { Button, Icon, Text, Touchable } from '@ui/components';
 import { useTheme } from '@ui/theme';
 import { radii, sizes, spacing } from '@ui/tokens';
+import { useIsNarrowScreen } from '@ui/useIsNarrowScreen';
 
 import { useStartSearch } from './useStartSearch';
 
 // Outside these limits, the full label leaves no room for the place count beside compact controls.
 const FULL_LABEL_MIN_WIDTH = 385;
 const FULL_LABEL_MAX_PLACE_COUNT = 999;
-
-// Below this width, the large button has no room for an icon beside its label.
-const ICON_MIN_WIDTH = 360;
 
 interface SearchControlsProps {
   /** Small buttons, for the header of the results. */
@@ -27,6 +25,7 @@ export function SearchControls({ isCompact = false, onOpenOptions }: SearchContr
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width, fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const { formatRoundedDistance } = useFormatters();
   const hasCategory = useSearchStore((state) => state.categories.length > 0);
   const corridorM = useSearchStore((state) => state.corridorM);
@@ -79,7 +78,7 @@ export function SearchControls({ isCompact = false, onOpenOptions }: SearchContr
         <Icon name="menu-down" size={22} />
       </Touchable>
       <Button
-        icon={width / fontScale >= ICON_MIN_WIDTH ? 'magnify' : undefined}
+        icon={isNarrowScreen ? undefined : 'magnify'}
         label={searchLabel}
         onPress={onSearch}
         style={styles.searchButton}

@@ -25,7 +25,7 @@ interface SearchOptionsSheetProps {
   onClose: () => void;
 }
 
-/** Its changes apply at once and can change the search phase, so a screen mounts it in every phase. */
+/** Each option applies at once and can change the search phase, so mount this in every phase. */
 export function SearchOptionsSheet({ visible, onClose }: SearchOptionsSheetProps) {
   const { t } = useTranslation();
   const hasCategory = useSearchStore((state) => state.categories.length > 0);

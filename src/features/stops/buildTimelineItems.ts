@@ -28,7 +28,7 @@ export interface StopItem extends StopVisit {
 
 export type TimelineItem = EndpointItem | DayItem | IntervalItem | StopItem;
 
-/** Lists the start, the stops and the finish. A trip of several days gets a heading for each day. */
+/** Lists the start, the stops and the finish. A multi-day trip gets a heading for each day. */
 export function buildTimelineItems(
   polyline: MeasuredPolyline,
   schedule: Schedule,
