@@ -92,7 +92,7 @@ test('a detour', async ({ page }) => {
 
   await pressButton(page, 'Confirm');
   await expect(page.getByText(/added with a detour$/)).toBeVisible();
-  await captureState(page, '05-detour-added');
+  await captureMapState(page, '05-detour-added');
   await openPlaceSheet(page, DETOUR_PLACE_NAME);
   await pressButton(page, 'Remove stop');
   await captureState(page, '05-detour-remove');

@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -56,8 +55,6 @@ export function RouteEditor({
   // Were the root view flattened, a change of its pointerEvents would re-parent the native map.
   return (
     <View collapsable={false} style={[styles.fill, save.isSaving && styles.inert]}>
-      {/* On iOS a back swipe from anywhere on the screen would interrupt a drag to the right. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <ScreenHeader
         title={t(`editor.${mode}Title`)}
         navigation="close"
