@@ -41,6 +41,9 @@ async function getTrack(page: Page): Promise<Coordinate[]> {
     .map(([lon, lat]) => ({ lat: lat!, lon: lon! }));
 }
 
+// Without a GPU, the frames of each camera move delay the search's responses by seconds.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 test('a route is imported, given two water stops and exported', async ({ page }) => {
   const glyphStatuses = new Set<number>();
   page.context().on('response', (response) => {

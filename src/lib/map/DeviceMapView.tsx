@@ -56,6 +56,8 @@ export function DeviceMapView({
       attribution={false}
       logo={false}
       compass={false}
+      // Android keeps a drag from an enclosing scroll view only when this is set explicitly.
+      dragPan
       touchRotate={false}
       touchPitch={false}
       onDidFinishLoadingStyle={() => onLoad()}

@@ -16,8 +16,11 @@ export async function waitUntilMapIdle(page: Page): Promise<void> {
     getMapElement(page).evaluate(async ({ map }: MapElement, durationMs) => {
       const isIdle = () => Boolean(map?.getSource('route') && map.loaded() && !map.isMoving());
       if (!isIdle()) return false;
+      let hasRendered = false;
+      map!.once('render', () => (hasRendered = true));
       await new Promise((resolve) => setTimeout(resolve, durationMs));
-      return isIdle();
+      await new Promise((resolve) => requestIdleCallback(resolve));
+      return !hasRendered && isIdle();
     }, IDLE_DURATION_MS);
   await expect.poll(checkIdle, { timeout: 60_000, intervals: [100] }).toBe(true);
 }
