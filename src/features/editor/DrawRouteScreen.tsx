@@ -33,6 +33,11 @@ export function DrawRouteScreen() {
     void save.runSave(() => createRoute({ name, activity, source: 'drawn', points, viaPoints }));
   }
 
+  function openNameSheet() {
+    editor.dispatch({ type: 'select', viaIndex: null });
+    setIsNaming(true);
+  }
+
   function closeNameSheet() {
     if (save.isSaving) return;
     setIsNaming(false);
@@ -47,7 +52,7 @@ export function DrawRouteScreen() {
         editor={editor}
         save={save}
         initialBounds={initialBounds}
-        onSave={() => setIsNaming(true)}
+        onSave={openNameSheet}
       />
       {editor.summary && (
         <NameRouteSheet
