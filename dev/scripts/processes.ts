@@ -37,6 +37,5 @@ export async function startBackend(appPort: number, { extractPath }: Region): Pr
   });
   await waitOn({
     resources: [`http-get://127.0.0.1:${ports.api}/readyz`, `tcp:127.0.0.1:${ports.basemap}`],
-    proxy: false,
   });
 }

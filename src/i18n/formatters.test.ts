@@ -44,7 +44,7 @@ it.each([
 it.each([
   ['2027-03-02T00:05', 'today'],
   ['2027-03-01T23:55', 'yesterday'],
-  ['2027-02-02T12:00', '2 Feb'],
+  ['2027-02-02T12:00', '2\u00A0Feb'],
   ['2026-12-31T12:00', '31 Dec 2026'],
 ])('formatPastDate formats %s as "%s"', (date, expected) => {
   expect(formatPastDate(date, new Date(2027, 2, 2, 0, 10))).toBe(expected);

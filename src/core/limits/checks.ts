@@ -2,7 +2,7 @@ import { type Category, PRO_CATEGORIES, type QuotaEvent } from '@core/models';
 
 import { getQuotaStatus } from './quota';
 
-export const FREE_LENGTH_LIMIT_M = 300_000;
+const FREE_LENGTH_LIMIT_M = 300_000;
 export const PRO_LENGTH_LIMIT_M = 1_500_000;
 
 export interface QuotaViolation {

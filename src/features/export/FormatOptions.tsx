@@ -6,6 +6,7 @@ import { EXPORT_FORMATS, type ExportFormat, GPX_RECEIVERS, type GpxReceiver } fr
 import { useFormatters } from '@features/common/useFormatters';
 import { Chip, OptionCard, Text } from '@ui/components';
 import { spacing } from '@ui/tokens';
+import { useChangeAnnouncement } from '@ui/useAnnouncement';
 
 interface ReceiverChipsProps {
   receiver: GpxReceiver;
@@ -39,6 +40,10 @@ export function FormatOptions({ format, onFormatChange, ...receiverProps }: Form
 function ReceiverChips({ receiver, onReceiverChange }: ReceiverChipsProps) {
   const { t } = useTranslation();
   const { units } = useFormatters();
+  const effect = t(`export.effects.${receiver}`, {
+    example: t(`export.shortNameExamples.${units}`),
+  });
+  useChangeAnnouncement(effect);
   return (
     <View style={styles.receivers}>
       <View role="radiogroup" aria-label={t('export.receiver')} style={styles.chips}>
@@ -52,10 +57,8 @@ function ReceiverChips({ receiver, onReceiverChange }: ReceiverChipsProps) {
           />
         ))}
       </View>
-      <Text aria-live="polite" variant="bodySmall" color="textSecondary" style={styles.effect}>
-        {t(`export.effects.${receiver}`, {
-          example: t(`export.shortNameExamples.${units}`),
-        })}
+      <Text variant="bodySmall" color="textSecondary" style={styles.effect}>
+        {effect}
       </Text>
     </View>
   );
