@@ -6,7 +6,7 @@ import type {
   Stop,
 } from '@core/models';
 import { getSearchedIntervals } from '@core/search/coverage';
-import { filterPlaces, type SearchOptions } from '@core/search/selection';
+import type { SearchOptions } from '@core/search/selection';
 
 // A shorter interval is a rounding difference between two measurements of one position.
 const MIN_INTERVAL_M = 1;
@@ -46,10 +46,12 @@ export function getIntervalLengthM({ startM, endM }: DistanceInterval): number {
 /** Returns the gaps of each of `categories`, where it was searched at `corridorM` or wider. */
 export function findGaps(input: GapInput): CategoryGaps[] {
   const { lengthM, places, coverage, categories, corridorM } = input;
+  const distancesByCategory = groupPlaceDistances(places, corridorM);
   return categories.map((category) => {
-    const placeDistancesM = filterPlaces(places, { categories: [category], corridorM })
-      .flatMap((place) => place.projections.map((projection) => projection.distAlongM))
-      .sort((first, second) => first - second);
+    // A typed array sorts numerically with no comparator calls, which are slow on Hermes.
+    const placeDistancesM = Array.from(
+      new Float64Array(distancesByCategory[category] ?? []).sort(),
+    );
     const searchedIntervals = getSearchedIntervals(coverage, category, corridorM);
     const gaps = searchedIntervals
       .flatMap((interval) => splitInterval(interval, placeDistancesM))
@@ -73,6 +75,17 @@ export function findGapAfterStop(categoryGaps: readonly CategoryGaps[], stop: St
     return gap === entry.longestGap || getIntervalLengthM(gap) >= NOTABLE_GAP_M;
   });
   return nextGap ?? null;
+}
+
+function groupPlaceDistances(places: readonly ProjectedPlace[], corridorM: number) {
+  const distancesByCategory: Partial<Record<Category, number[]>> = {};
+  for (const { category, projections } of places) {
+    const distancesM = (distancesByCategory[category] ??= []);
+    for (const { distAlongM, distFromRouteM } of projections) {
+      if (distFromRouteM <= corridorM) distancesM.push(distAlongM);
+    }
+  }
+  return distancesByCategory;
 }
 
 function findLongestInterval(gaps: readonly Gap[]): Gap | null {

@@ -53,8 +53,6 @@ export function DeviceMapView({
       mapStyle={mapStyle}
       // A SurfaceView ignores the opacity and clipping of screen and tab transitions.
       androidView="texture"
-      // Android keeps a pan from an enclosing scroll view only when this is set explicitly.
-      dragPan
       attribution={false}
       logo={false}
       compass={false}
