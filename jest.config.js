@@ -37,7 +37,10 @@ const sharedProjectConfig = {
 };
 
 module.exports = {
-  testTimeout: 120_000,
+  // The first screen test of a worker also transforms the whole app.
+  testTimeout: 240_000,
+  // Each suite loads React Native again, and a worker with a large heap is slow to exit.
+  workerIdleMemoryLimit: '1GB',
   reporters: ['default', './tests/support/skippedTestReporter.js'],
   projects: [
     {

@@ -18,6 +18,8 @@ export default defineConfig<AppOptions>({
   expect: { timeout: 30_000 },
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // Without a GPU, drawing the map can stall a page for longer than an action's timeout.
+  retries: process.env.CI ? 2 : 0,
   reporter: [['list'], ['./tests/support/skippedTestReporter.js']],
   use: {
     baseURL: previewUrl ?? `http://127.0.0.1:${TEST_PORT}`,

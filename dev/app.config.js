@@ -7,5 +7,5 @@ module.exports = {
   scheme,
   userInterfaceStyle,
   platforms: [...platforms, 'web'],
-  web: { favicon: '../assets/icons/icon.png' },
+  web: { favicon: require.resolve('../assets/icons/icon.png') },
 };

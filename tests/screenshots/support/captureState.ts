@@ -32,7 +32,10 @@ function findHorizontalOverflow(page: Page): Promise<string[]> {
 /** Saves .cache/screenshots/PROJECT/NAME.png, and checks the layout and labels of the state. */
 export async function captureState(page: Page, name: string): Promise<void> {
   await page.waitForTimeout(TRANSITION_TIMEOUT_MS);
+  // A tab that is still sliding in crosses the side of the screen too, so this check is repeated.
+  await expect
+    .poll(() => findHorizontalOverflow(page), `horizontal overflow in ${name}`)
+    .toEqual([]);
   await page.screenshot({ path: `.cache/screenshots/${test.info().project.name}/${name}.png` });
-  expect.soft(await findHorizontalOverflow(page), `horizontal overflow in ${name}`).toEqual([]);
   expect.soft(await findUnlabelledControls(page), `unlabelled controls in ${name}`).toEqual([]);
 }
