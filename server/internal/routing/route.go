@@ -26,13 +26,19 @@ func newRoute(line []polyline.Point) Route {
 	if len(line) == 1 {
 		line = append(line, line[0])
 	}
-	route := Route{Line: make([]Point, len(line)), DistanceM: polyline.MeasureLengthM(line)}
+	route := Route{Line: make([]Point, len(line))}
+	distancesM := make([]float64, len(line))
 	for index, point := range line {
+		if index > 0 {
+			route.DistanceM += polyline.MeasureLengthM(line[index-1 : index+1])
+			distancesM[index] = route.DistanceM
+		}
 		route.Line[index].Coordinate = point.ToDegrees()
 		if point.ElevationDm != polyline.NoElevation {
 			route.Line[index].ElevationM, route.Line[index].HasElevation = float64(point.ElevationDm)/10, true
 		}
 	}
+	smoothElevations(route.Line, distancesM)
 	return route
 }
 

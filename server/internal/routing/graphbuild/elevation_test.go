@@ -41,6 +41,7 @@ func (m importedMap) listElevationsM(pointNames string) []float64 {
 	return elevationsM
 }
 
+// B and C are one cell from an end of the line, so smoothing averages each over one cell to each side.
 func TestLineHasElevation(t *testing.T) {
 	t.Parallel()
 	const tunnel = "highway=path tunnel=yes"
@@ -50,14 +51,14 @@ func TestLineHasElevation(t *testing.T) {
 		pointNames string
 		expectedM  []float64
 	}{
-		{"a path follows the terrain", tagsByName{"ABCD": "highway=path"}, "AD", []float64{100, 700, 900, 140}},
-		{"tunnel=no follows the terrain", tagsByName{"ABCD": "highway=path tunnel=no"}, "AD", []float64{100, 700, 900, 140}},
+		{"a path follows the terrain", tagsByName{"ABCD": "highway=path"}, "AD", []float64{100, 575, 685, 140}},
+		{"tunnel=no follows the terrain", tagsByName{"ABCD": "highway=path tunnel=no"}, "AD", []float64{100, 575, 685, 140}},
 		{"a snapped point is interpolated", tagsByName{"ABCD": "highway=path"}, "1C", []float64{800, 900}},
 		{"a tunnel is interpolated", tagsByName{"ABCD": tunnel}, "AD", []float64{100, 110, 130, 140}},
 		{"a bridge is interpolated", tagsByName{"ABCD": "highway=path bridge=viaduct"}, "DA", []float64{140, 130, 110, 100}},
 		{"a via point in a tunnel is interpolated", tagsByName{"ABCD": tunnel}, "A1D", []float64{100, 110, 120, 130, 140}},
 		{"a tunnel of three ways is one tunnel", tagsByName{"AB": tunnel, "CB": tunnel, "CD": tunnel}, "AD", []float64{100, 110, 130, 140}},
-		{"a tunnel ends at an ordinary way", tagsByName{"ABC": tunnel, "CD": "highway=path"}, "AD", []float64{100, 366.7, 900, 140}},
+		{"a tunnel ends at an ordinary way", tagsByName{"ABC": tunnel, "CD": "highway=path"}, "AD", []float64{100, 366.7, 643.3, 140}},
 	} {
 		t.Run(test.name, func(t *testing.T) {
 			t.Parallel()
