@@ -44,7 +44,7 @@ export interface DetourPlan {
   /** Length of the new line. */
   lengthM: number;
   extraDistanceM: number;
-  /** Null when the new line has no elevation. */
+  /** Null when the path has no elevation. */
   extraAscentM: number | null;
   /** Straight-line distance from the end of the path to the place. Null when the path reaches it. */
   remainingDistanceM: number | null;
@@ -95,7 +95,10 @@ export async function planDetour(input: DetourInput): Promise<DetourResult> {
     spurPoints,
     lengthM,
     extraDistanceM: Math.max(lengthM - polyline.lengthM, 0),
-    extraAscentM: ascentM === null ? null : Math.max(ascentM - (polyline.ascentM ?? 0), 0),
+    extraAscentM:
+      ascentM === null || path.every(({ ele }) => ele === null)
+        ? null
+        : Math.max(ascentM - (polyline.ascentM ?? 0), 0),
     remainingDistanceM: reachesPlace ? null : remainingDistanceM,
   };
   return { status: 'planned', plan };

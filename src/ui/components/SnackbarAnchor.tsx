@@ -14,16 +14,20 @@ interface Anchor {
   height: number;
 }
 
+// Overrides every other anchor, because a snackbar above a panel would cover a centred dialog.
+const BOTTOM_ANCHOR: Anchor = { height: 0 };
+
 const OffsetContext = createContext(0);
 const SetAnchorsContext = createContext<Dispatch<SetStateAction<Anchor[]>>>(() => {});
 
 export function SnackbarAnchorProvider({ children }: { children: ReactNode }) {
   const [anchors, setAnchors] = useState<Anchor[]>([]);
+  const offset = anchors.includes(BOTTOM_ANCHOR)
+    ? 0
+    : Math.max(0, ...anchors.map(({ height }) => height));
   return (
     <SetAnchorsContext value={setAnchors}>
-      <OffsetContext value={Math.max(0, ...anchors.map(({ height }) => height))}>
-        {children}
-      </OffsetContext>
+      <OffsetContext value={offset}>{children}</OffsetContext>
     </SetAnchorsContext>
   );
 }
@@ -33,17 +37,25 @@ export function useSnackbarOffset(): number {
   return use(OffsetContext);
 }
 
-/** Keeps snackbars above its parent, which must end at the bottom of the screen. */
-export function SnackbarAnchor() {
+function useAnchor(anchor: Anchor | null): void {
   const setAnchors = use(SetAnchorsContext);
-  const isFocused = useIsFocused();
-  const [anchor, setAnchor] = useState<Anchor | null>(null);
-
   useEffect(() => {
-    if (!isFocused || !anchor) return;
+    if (!anchor) return;
     setAnchors((anchors) => [...anchors, anchor]);
     return () => setAnchors((anchors) => anchors.filter((other) => other !== anchor));
-  }, [anchor, isFocused, setAnchors]);
+  }, [anchor, setAnchors]);
+}
+
+/** Keeps snackbars at the bottom of the screen while the caller is mounted. */
+export function useSnackbarAtBottom(): void {
+  useAnchor(BOTTOM_ANCHOR);
+}
+
+/** Keeps snackbars above its parent, which must end at the bottom of the screen. */
+export function SnackbarAnchor() {
+  const isFocused = useIsFocused();
+  const [anchor, setAnchor] = useState<Anchor | null>(null);
+  useAnchor(isFocused ? anchor : null);
 
   return (
     <View onLayout={({ nativeEvent }) => setAnchor(nativeEvent.layout)} style={styles.anchor} />
