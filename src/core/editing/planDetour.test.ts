@@ -127,6 +127,15 @@ describe('planDetour', () => {
     expect(actual?.extraAscentM).toBe(60);
   });
 
+  it('has no extra ascent when the path has no elevation', async () => {
+    const findPath = async (points: readonly Coordinate[]) =>
+      points.map(({ lat, lon }) => ({ lat, lon, ele: null }));
+
+    const actual = await planDetourTo(PLACE_POINT, buildLine(), { findPath });
+
+    expect(actual?.extraAscentM).toBeNull();
+  });
+
   it('adds a via point at the place', async () => {
     const actual = await planDetourTo(PLACE_POINT, buildLine());
 

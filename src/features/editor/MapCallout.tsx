@@ -34,8 +34,8 @@ export function MapCallout({ coordinate, topInset, children }: MapCalloutProps) 
 
   const isAbove = y - BUBBLE_OFFSET - height >= topInset;
   const top = isAbove ? y - BUBBLE_OFFSET - height : y + BUBBLE_OFFSET;
-  const left = clamp(x - width / 2, spacing.xs, mapWidth - width - spacing.xs);
-  const pointerX = clamp(x - left, radii.sheet, width - radii.sheet);
+  const left = clampValue(x - width / 2, spacing.xs, mapWidth - width - spacing.xs);
+  const pointerX = clampValue(x - left, radii.sheet, width - radii.sheet);
 
   return (
     <View
@@ -58,7 +58,7 @@ export function MapCallout({ coordinate, topInset, children }: MapCalloutProps) 
   );
 }
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 

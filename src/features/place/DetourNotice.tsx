@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { OfflineBanner } from '@features/common/OfflineBanner';
 import { LengthWarning } from '@features/editor/LengthWarning';
 import { useFailureMessage } from '@features/editor/useFailureMessage';
+import { useNetworkStore } from '@state/stores';
 import { Banner } from '@ui/components';
 
 import type { DetourState } from './useDetourPlan';
@@ -9,6 +11,7 @@ import type { DetourState } from './useDetourPlan';
 /** Says why "Add with detour" gave no preview. */
 export function DetourNotice({ detour }: { detour: DetourState }) {
   const { t } = useTranslation();
+  const isOnline = useNetworkStore((state) => state.isOnline);
   const failureMessage = useFailureMessage(detour.status === 'failed' ? detour : null);
 
   switch (detour.status) {
@@ -32,6 +35,7 @@ export function DetourNotice({ detour }: { detour: DetourState }) {
         />
       );
     default:
+      if (failureMessage && !isOnline) return <OfflineBanner />;
       return failureMessage && <Banner tone="error" message={failureMessage} />;
   }
 }

@@ -215,6 +215,16 @@ describe('removing a detour stop', () => {
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
+  it('hides Undo while the dialog is open', async () => {
+    await renderWithDetour();
+    await openStopSheet();
+    expect(screen.getByText('Undo')).toBeOnTheScreen();
+
+    await pressButton('Remove stop');
+
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
   it('can keep the spur', async () => {
     const { services } = await renderWithDetour();
     const { RoutePoint } = services.sql.dumpTables();

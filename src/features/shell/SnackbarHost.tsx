@@ -23,7 +23,7 @@ function TimedSnackbar({ id, message, action }: Snackbar) {
   const insets = useSafeAreaInsets();
   const anchorOffset = useSnackbarOffset();
   const maxBottom = useWindowDimensions().height - insets.top - sizes.row;
-  const bottom = Math.min(Math.max(anchorOffset, insets.bottom) + spacing.sm, maxBottom);
+  const bottom = Math.min(Math.max(anchorOffset ?? 0, insets.bottom) + spacing.sm, maxBottom);
   const timeoutMs = action ? ACTION_TIMEOUT_MS : MESSAGE_TIMEOUT_MS;
 
   useEffect(() => {
@@ -35,6 +35,9 @@ function TimedSnackbar({ id, message, action }: Snackbar) {
     dismissSnackbar(id);
     action?.onPress();
   }
+
+  // Undo would take the presses meant for a dialog's buttons.
+  if (action && anchorOffset === null) return null;
 
   return (
     <Animated.View style={[styles.snackbar, { bottom }, !action && styles.inert, fadeStyle]}>

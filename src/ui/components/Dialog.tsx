@@ -7,7 +7,7 @@ import { useFadeStyle } from '../motion';
 import { useTheme } from '../theme';
 import { FLOATING_SHADOW, radii, spacing } from '../tokens';
 import { IsOverlayOpenContext, Overlay, type OverlayProps } from './Overlay';
-import { useSnackbarAtBottom } from './SnackbarAnchor';
+import { useDialogAnchor } from './SnackbarAnchor';
 
 /** A centred modal card. `children` are `spacing.lg` apart. */
 export function Dialog({ visible, onClose, children }: OverlayProps) {
@@ -22,7 +22,7 @@ function DialogCard({ children }: { children: ReactNode }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const fadeStyle = useFadeStyle(use(IsOverlayOpenContext));
-  useSnackbarAtBottom();
+  useDialogAnchor();
   return (
     <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
       <Animated.View

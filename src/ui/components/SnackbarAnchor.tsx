@@ -15,15 +15,15 @@ interface Anchor {
 }
 
 // Overrides every other anchor, because a snackbar above a panel would cover a centred dialog.
-const BOTTOM_ANCHOR: Anchor = { height: 0 };
+const DIALOG_ANCHOR: Anchor = { height: 0 };
 
-const OffsetContext = createContext(0);
+const OffsetContext = createContext<number | null>(0);
 const SetAnchorsContext = createContext<Dispatch<SetStateAction<Anchor[]>>>(() => {});
 
 export function SnackbarAnchorProvider({ children }: { children: ReactNode }) {
   const [anchors, setAnchors] = useState<Anchor[]>([]);
-  const offset = anchors.includes(BOTTOM_ANCHOR)
-    ? 0
+  const offset = anchors.includes(DIALOG_ANCHOR)
+    ? null
     : Math.max(0, ...anchors.map(({ height }) => height));
   return (
     <SetAnchorsContext value={setAnchors}>
@@ -32,8 +32,8 @@ export function SnackbarAnchorProvider({ children }: { children: ReactNode }) {
   );
 }
 
-/** Returns the height at the bottom of the screen that a snackbar must not cover. */
-export function useSnackbarOffset(): number {
+/** Returns the bottom height that a snackbar must not cover. Null under a dialog. */
+export function useSnackbarOffset(): number | null {
   return use(OffsetContext);
 }
 
@@ -46,9 +46,9 @@ function useAnchor(anchor: Anchor | null): void {
   }, [anchor, setAnchors]);
 }
 
-/** Keeps snackbars at the bottom of the screen while the caller is mounted. */
-export function useSnackbarAtBottom(): void {
-  useAnchor(BOTTOM_ANCHOR);
+/** Tells the snackbar host that a dialog is open while the caller is mounted. */
+export function useDialogAnchor(): void {
+  useAnchor(DIALOG_ANCHOR);
 }
 
 /** Keeps snackbars above its parent, which must end at the bottom of the screen. */

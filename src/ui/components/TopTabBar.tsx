@@ -9,6 +9,9 @@ import { Badge } from './Badge';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+// A longer number does not fit beside the title on a narrow screen.
+const MAX_BADGE_COUNT = 999;
+
 /** The part of the argument of `TopTabs`' `tabBar` prop that the bar reads. */
 export interface TabNavigatorProps {
   state: { index: number; routes: { key: string; name: string }[] };
@@ -89,7 +92,11 @@ function Tab({ title, count, isSelected, onPress }: TabProps) {
         {title}
       </Text>
       {countText && (
-        <Badge label={countText} tone={isSelected ? 'primary' : 'neutral'} style={styles.badge} />
+        <Badge
+          label={count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : countText}
+          tone={isSelected ? 'primary' : 'neutral'}
+          style={styles.badge}
+        />
       )}
     </Touchable>
   );

@@ -19,7 +19,8 @@ export async function waitUntilMapIdle(page: Page): Promise<void> {
       let hasRendered = false;
       map!.once('render', () => (hasRendered = true));
       await new Promise((resolve) => setTimeout(resolve, durationMs));
-      await new Promise((resolve) => requestIdleCallback(resolve));
+      // Chromium can postpone an idle callback indefinitely unless it has a timeout.
+      await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 2000 }));
       return !hasRendered && isIdle();
     }, IDLE_DURATION_MS);
   await expect.poll(checkIdle, { timeout: 60_000, intervals: [100] }).toBe(true);
