@@ -22,8 +22,15 @@ function describeConnectionFailure(error: QueryError, dsn: Dsn): string {
 
 /** Connects to the server of `dsn` without selecting a database. */
 export async function connectToMysql(dsn: Dsn): Promise<Connection> {
-  const { user, password, host, port } = dsn;
-  return createConnection({ user, password, host, port }).catch((error: QueryError) => {
-    throw new Error(describeConnectionFailure(error, dsn));
-  });
+  const { user, password, host, port, query } = dsn;
+  // As in the Go driver: without TLS, MySQL 8 needs the password encrypted with its public key.
+  const security =
+    new URLSearchParams(query).get('tls') === 'true'
+      ? { ssl: {} }
+      : { allowPublicKeyRetrieval: true };
+  return createConnection({ user, password, host, port, ...security }).catch(
+    (error: QueryError) => {
+      throw new Error(describeConnectionFailure(error, dsn));
+    },
+  );
 }
