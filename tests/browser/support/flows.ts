@@ -54,8 +54,24 @@ export async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).last().click();
 }
 
+/** Runs in the page. Resolves to true when no tab pager moves for three frames. */
+async function checkPagersAtRest(): Promise<boolean> {
+  const readTransforms = () =>
+    Array.from(
+      document.querySelectorAll<HTMLElement>('[style*="translateX"]'),
+      ({ style }) => style.transform,
+    ).join();
+  const previousTransforms = readTransforms();
+  for (let frameIndex = 0; frameIndex < 3; frameIndex++) await new Promise(requestAnimationFrame);
+  return readTransforms() === previousTransforms;
+}
+
+/** Presses a tab and waits until its page has slid in. */
 export async function pressTab(page: Page, name: string) {
-  await page.getByRole('tab', { name }).last().click();
+  const tab = page.getByRole('tab', { name }).last();
+  await tab.click();
+  await expect(tab).toHaveAttribute('aria-selected', 'true');
+  await expect.poll(() => page.evaluate(checkPagersAtRest), { intervals: [50] }).toBe(true);
 }
 
 /** From the Routes list, picks a file. Ends on its preview or its error. */
