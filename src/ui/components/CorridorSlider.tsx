@@ -33,7 +33,8 @@ export function CorridorSlider({ label, corridorM, units, onChange }: CorridorSl
   const selectedIndex = CORRIDOR_WIDTHS_M.findIndex((widthM) => widthM === corridorM);
 
   function selectIndex(index: number) {
-    const widthM = CORRIDOR_WIDTHS_M[index];
+    // A fast drag can pass an end of the track between two events.
+    const widthM = CORRIDOR_WIDTHS_M[Math.min(Math.max(index, 0), LAST_INDEX)];
     if (widthM === undefined || widthM === corridorM) return;
     playHaptic('selection');
     onChange(widthM);
